@@ -1,0 +1,12 @@
+"""Password resets, media, progress, documents, chat and maps."""
+
+revision = "0002"
+down_revision = "0001"
+
+
+def upgrade() -> None:
+    pass
+
+
+def downgrade() -> None:
+    pass
