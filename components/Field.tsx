@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import Icon from '@/components/Icon';
+import Text from '@/components/Text';
+import { spacing } from '@/constants/theme';
+
+type Props = {
+  label?: string;
+  hint?: string;
+  /** Replaces the hint. */
+  error?: string;
+  children: ReactNode;
+  style?: StyleProp<ViewStyle>;
+};
+
+/** The label above a form control and the hint or error below it. */
+export default function Field({ label, hint, error, children, style }: Props) {
+  return (
+    <View style={[styles.field, style]}>
+      {!!label && <Text variant="label">{label}</Text>}
+      {children}
+      {error ? (
+        <View accessible role="alert" aria-live="polite" style={styles.error}>
+          <Icon name="alert-circle" size={18} color="error" />
+          <Text variant="label" color="error" style={styles.errorText}>
+            {error}
+          </Text>
+        </View>
+      ) : (
+        !!hint && (
+          <Text variant="small" color="textSecondary">
+            {hint}
+          </Text>
+        )
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  error: { flexDirection: 'row', gap: spacing.xs },
+  errorText: { flex: 1 },
+});

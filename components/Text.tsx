@@ -1,0 +1,36 @@
+import { Text as NativeText, type TextProps } from 'react-native';
+
+import { COMPACT_MAX_FONT_SCALE, typography, type ColorName } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+
+type Props = TextProps & {
+  variant?: keyof typeof typography;
+  color?: ColorName;
+  align?: 'left' | 'center' | 'right';
+  /** Gives all digits one width, for times and quantities. */
+  tabular?: boolean;
+};
+
+export default function Text({
+  variant = 'body',
+  color = 'text',
+  align,
+  tabular,
+  style,
+  ...props
+}: Props) {
+  const { colors } = useTheme();
+
+  return (
+    <NativeText
+      maxFontSizeMultiplier={variant === 'timer' ? COMPACT_MAX_FONT_SCALE : 2}
+      style={[
+        typography[variant],
+        { color: colors[color], textAlign: align },
+        (tabular || variant === 'timer') && { fontVariant: ['tabular-nums'] },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}

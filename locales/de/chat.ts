@@ -1,0 +1,3 @@
+import type en from '@/locales/en/chat';
+
+export default {} satisfies typeof en;

@@ -1,0 +1,26 @@
+// Hermes lacks Intl.PluralRules, which i18next requires.
+import 'intl-pluralrules';
+
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import de from '@/locales/de';
+import en from '@/locales/en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  resources: { de: { translation: de }, en: { translation: en } },
+  lng: 'en',
+  fallbackLng: 'en',
+  supportedLngs: ['de', 'en'],
+  initAsync: false,
+  // React Native renders strings as text, so HTML escaping would show entities.
+  interpolation: { escapeValue: false },
+});
