@@ -1,0 +1,21 @@
+export const TILE_SIZE = 256;
+export const MIN_ZOOM = 4;
+export const MAX_ZOOM = 19;
+/** Zoom level for a single point, and the upper limit when a small boundary is fitted. */
+export const DETAIL_ZOOM = 16;
+
+/** Raster tiles are light in both themes, so whatever is drawn on them does not follow the theme. */
+export const MAP_COLORS = {
+  land: '#e6eddb',
+  water: '#b5d3ea',
+  countryBorder: '#8c8496',
+  boundaryStroke: '#1b5280',
+  boundaryFill: 'rgba(46, 120, 183, 0.2)',
+  position: '#2e78b7',
+  accuracyFill: 'rgba(46, 120, 183, 0.25)',
+  meetingPoint: '#b45309',
+  rescuePoint: '#047857',
+  onMarker: '#ffffff',
+} as const;
+
+export const BOUNDARY_STROKE_WIDTH = 3;

@@ -1,0 +1,59 @@
+import {
+  fitCamera,
+  getMetersPerPixel,
+  getViewportBounds,
+  listTiles,
+  panCamera,
+  projectToViewport,
+  unprojectFromViewport,
+  zoomCamera,
+} from './mapProjection';
+
+const SIZE = { width: 400, height: 600 };
+const CAMERA = { center: { lat: 52.48, lng: 13.235 }, zoom: 15 };
+
+function createPointBounds({ lat, lng }) {
+  return { west: lng, south: lat, east: lng, north: lat };
+}
+
+test('a point lies in the XYZ tile that other map software names', () => {
+  const brandenburgGate = createPointBounds({ lat: 52.51628, lng: 13.3777 });
+
+  expect(listTiles(brandenburgGate, 17)).toEqual([{ z: 17, x: 70406, y: 42987 }]);
+});
+
+test('the whole world at zoom 1 is four tiles', () => {
+  expect(listTiles({ west: -180, south: -89, east: 180, north: 89 }, 1)).toHaveLength(4);
+});
+
+test('unprojecting a pixel and projecting it again returns the pixel', () => {
+  const coordinates = unprojectFromViewport({ x: 30, y: 500 }, CAMERA, SIZE);
+
+  const { x, y } = projectToViewport(coordinates, CAMERA, SIZE);
+
+  expect([x, y]).toEqual([expect.closeTo(30), expect.closeTo(500)]);
+});
+
+test('panning moves the content with the finger', () => {
+  const camera = panCamera(CAMERA, { x: 50, y: -20 });
+
+  const { x, y } = projectToViewport(CAMERA.center, camera, SIZE);
+
+  expect([x, y]).toEqual([expect.closeTo(250), expect.closeTo(280)]);
+});
+
+test('fitting the viewport bounds returns the same zoom', () => {
+  expect(fitCamera(getViewportBounds(CAMERA, SIZE), SIZE).zoom).toBeCloseTo(15);
+});
+
+test('a single point is fitted at the detail zoom', () => {
+  expect(fitCamera(createPointBounds(CAMERA.center), SIZE).zoom).toBe(16);
+});
+
+test('zooming stops at the maximum', () => {
+  expect(zoomCamera(CAMERA, 10).zoom).toBe(19);
+});
+
+test('a pixel at 60 degrees north covers half the ground that it does at the equator', () => {
+  expect(getMetersPerPixel({ center: { lat: 60, lng: 0 }, zoom: 0 })).toBeCloseTo(78_271.5, 0);
+});
