@@ -5,7 +5,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import EmptyState from '@/components/EmptyState';
 import Skeleton from '@/components/Skeleton';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
-import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { useIsOnline } from '@/hooks/useSync';
 
 type Props = {
   query: Pick<UseQueryResult, 'error' | 'fetchStatus'> & { refetch: () => unknown };
@@ -17,9 +17,9 @@ type Props = {
 export default function QueryState({ query, style }: Props) {
   const { t } = useTranslation();
   const { getErrorMessage } = useErrorMessage();
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
 
-  if (query.fetchStatus === 'paused' || (!isOnline && query.fetchStatus !== 'fetching')) {
+  if (!isOnline && query.fetchStatus !== 'fetching') {
     return (
       <EmptyState
         icon="cloud-offline-outline"

@@ -10,7 +10,7 @@ import {
   type Instant,
   type LocalDate,
 } from '@/domain/calendar';
-import { useCurrentUser } from '@/hooks/useSession';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
 import type common from '@/locales/en/common';
 
 // Importing a moment locale also makes it the global default.

@@ -2,7 +2,9 @@ import type en from '@/locales/en/errors';
 
 export default {
   no_connection: 'Keine Verbindung. Versuch es noch einmal, wenn du Empfang hast.',
-  storage_failed:
+  timeout:
+    'Der Server hat nicht rechtzeitig geantwortet. Versuch es bei besserem Empfang noch einmal.',
+  storage_full:
     'Speichern auf dem Handy fehlgeschlagen. Gib Speicher frei und versuch es noch einmal.',
   unknown: 'Das hat nicht geklappt. Bitte versuch es noch einmal.',
   sign_in_failed: 'Anmeldung fehlgeschlagen',

@@ -1,6 +1,9 @@
+import type { ErrorCode } from '@/types/models';
+
 export default {
   no_connection: 'No connection. Try again when you have signal.',
-  storage_failed: 'Could not save on this phone. Free up some storage and try again.',
+  timeout: 'The server did not answer in time. Try again where the signal is better.',
+  storage_full: 'Could not save on this phone. Free up some storage and try again.',
   unknown: 'That did not work. Please try again.',
   sign_in_failed: 'Sign-in failed',
   unauthorized: 'Your session has ended. Please sign in again.',
@@ -33,4 +36,4 @@ export default {
   time_entry_split_invalid: 'The machine time must lie inside the work entry',
   timer_already_running: 'Another timer is already running',
   timer_already_stopped: 'The timer was already stopped',
-};
+} satisfies Record<ErrorCode | 'unknown', string>;
