@@ -1,0 +1,5 @@
+export const REQUEST_TIMEOUT_MS = 20_000;
+export const ACKNOWLEDGEMENT_TIMEOUT_MS = 10_000;
+export const PULL_INTERVAL_MS = 60_000;
+export const FULL_PULL_INTERVAL_MS = 24 * 60 * 60_000;
+export const FIRST_RETRY_DELAY_MS = 1_000;

@@ -1,0 +1,78 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { PULL_INTERVAL_MS } from '@/constants/sync';
+import { coalesceRuns, getBackoffDelayMs } from '@/services/concurrency';
+import type { UserContext } from '@/services/context';
+import { getErrorCode } from '@/services/errors';
+import { createProcessor } from '@/services/outbox/processor';
+import type { ErrorCode } from '@/types/models';
+
+import { pull } from './pull';
+
+export interface Sync {
+  /** `errorCode` is why the latest pull failed, or null. */
+  store: StoreApi<{ errorCode: ErrorCode | null }>;
+  /** Sends the outbox, then pulls, then schedules the next run. Never rejects. */
+  run(): Promise<void>;
+  /** Like `run`, and refetches everything. For pull to refresh. */
+  refresh(): Promise<void>;
+  /** Resolves when the outbox processor is idle. Call it after aborting the context's signal. */
+  stop(): Promise<void>;
+}
+
+interface Listeners {
+  onUploadError(): void;
+  onPulled(): void;
+}
+
+export function createSync(context: UserContext, { onUploadError, onPulled }: Listeners): Sync {
+  const { connectivity, signal } = context;
+  const store = createStore<{ errorCode: ErrorCode | null }>(() => ({ errorCode: null }));
+  let isFullPullForced = false;
+  let failureCount = 0;
+  let nextRunTimer: ReturnType<typeof setTimeout> | undefined;
+
+  // The two steps are coalesced separately, so that a slow pull never delays a new item.
+  const pushOutbox = createProcessor(context, onUploadError);
+  const pullChanges = coalesceRuns(async () => {
+    if (signal.aborted || !connectivity.getState().hasNetwork) return true;
+    const isForced = isFullPullForced;
+    isFullPullForced = false;
+    try {
+      await pull(context, isForced);
+      store.setState({ errorCode: null });
+      onPulled();
+      return true;
+    } catch (error) {
+      store.setState({ errorCode: getErrorCode(error) });
+      return false;
+    }
+  });
+
+  function scheduleNextRun(hasSucceeded: boolean): void {
+    clearTimeout(nextRunTimer);
+    if (signal.aborted) return;
+    failureCount = hasSucceeded ? 0 : failureCount + 1;
+    const delayMs = hasSucceeded ? PULL_INTERVAL_MS : getBackoffDelayMs(failureCount);
+    nextRunTimer = setTimeout(run, delayMs);
+  }
+
+  async function run(): Promise<void> {
+    const hasPushed = await pushOutbox();
+    const hasPulled = await pullChanges();
+    scheduleNextRun(hasPushed && hasPulled);
+  }
+
+  return {
+    store,
+    run,
+    refresh() {
+      isFullPullForced = true;
+      return run();
+    },
+    async stop() {
+      clearTimeout(nextRunTimer);
+      await pushOutbox();
+    },
+  };
+}

@@ -1,0 +1,2 @@
+/** Maps each kind of outbox item to its payload. */
+export interface TimePayloads {}

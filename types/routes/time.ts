@@ -1,0 +1,3 @@
+export type TimeTabParams = { week?: string } | undefined;
+
+export type TimeRoutes = {};
