@@ -1,0 +1,4 @@
+import type { Screens } from '@/types/routes';
+import type { MapRoutes } from '@/types/routes/maps';
+
+export const mapScreens: Screens<MapRoutes> = {};

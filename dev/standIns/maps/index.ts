@@ -1,0 +1,3 @@
+import type { MapAdapters } from '@/types/adapters/maps';
+
+export const mapStandIns: MapAdapters = {};

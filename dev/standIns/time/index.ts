@@ -1,0 +1,3 @@
+import type { TimeAdapters } from '@/types/adapters/time';
+
+export const timeStandIns: TimeAdapters = {};

@@ -1,0 +1,5 @@
+import type { MapAdapters } from '@/types/adapters/maps';
+
+export function createMapTestAdapters() {
+  return {} satisfies MapAdapters;
+}

@@ -1,0 +1,5 @@
+import type { PhotoAdapters } from '@/types/adapters/photos';
+
+export function createPhotoTestAdapters() {
+  return {} satisfies PhotoAdapters;
+}

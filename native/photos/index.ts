@@ -1,0 +1,3 @@
+import type { PhotoAdapters } from '@/types/adapters/photos';
+
+export const photoAdapters: PhotoAdapters = {};
