@@ -1,0 +1,151 @@
+// Unsent writes, and what the server will make of them. Applying a change that the server has
+// already stored gives the same result, so a refetch can neither hide nor double a minute.
+import { getMinutesBetween, type Week } from '@/domain/calendar';
+import {
+  getDurationMin,
+  type Interval,
+  isEditable,
+  isFinished,
+  sortByStart,
+} from '@/domain/timeEntries';
+import { findSplittableEntry, getSplitParts } from '@/domain/timeSplit';
+import type { TimeEntry } from '@/types/models';
+
+export type EntryChanges = Partial<
+  Interval &
+    Pick<
+      TimeEntry,
+      | 'orderId'
+      | 'orderNumber'
+      | 'orderTitle'
+      | 'type'
+      | 'machineId'
+      | 'breakMin'
+      | 'breakStartedAt'
+    >
+>;
+
+/**
+ * `entry` is the entry as the user saw it. It is the base when no loaded week holds the entry, as
+ * when an edit moves it to another week.
+ */
+export type TimeChange =
+  | { action: 'create'; entry: TimeEntry }
+  | { action: 'update'; entry: TimeEntry; changes: EntryChanges }
+  | { action: 'stop'; entry: TimeEntry; changes: Interval & { breakMin: number } }
+  | { action: 'delete'; entry: TimeEntry }
+  | {
+      action: 'split';
+      entry: TimeEntry;
+      machineEntry: TimeEntry & Interval;
+      trailingEntryId: string;
+    }
+  | { action: 'submit'; week: Week; entryIds: string[] };
+
+export type PendingTimeChange = { itemId: string; change: TimeChange; isRefused: boolean };
+
+export type LocalTimeEntry = TimeEntry & {
+  syncState: 'local' | 'synced' | 'failed';
+  /** The outbox item that the server refused, while `syncState` is `failed`. */
+  refusedItemId?: string;
+};
+
+export type FinishedTimeEntry = LocalTimeEntry & Interval;
+
+type EntriesById = ReadonlyMap<string, LocalTimeEntry>;
+
+export function updateEntry<Entry extends TimeEntry>(entry: Entry, changes: EntryChanges): Entry {
+  const updated = { ...entry, ...changes };
+  if (!isFinished(updated)) return updated;
+  return { ...updated, breakStartedAt: null, durationMin: getDurationMin(updated) };
+}
+
+function getSplitEntries(
+  workEntry: TimeEntry,
+  { machineEntry, trailingEntryId }: Extract<TimeChange, { action: 'split' }>,
+  entries: EntriesById,
+): TimeEntry[] {
+  // The work entry is already cut on the server, or has changed so that the server will refuse.
+  if (!isFinished(workEntry) || !findSplittableEntry(machineEntry, [workEntry])) {
+    return [entries.get(machineEntry.id) ?? machineEntry];
+  }
+  const baseByRole = {
+    leading: workEntry,
+    machine: machineEntry,
+    trailing: { ...workEntry, id: trailingEntryId },
+  };
+  const parts = getSplitParts(workEntry, machineEntry).map(({ role, ...changes }) =>
+    updateEntry(baseByRole[role], changes),
+  );
+  const hasLeadingPart = parts.some((part) => part.id === workEntry.id);
+  return hasLeadingPart ? parts : [{ ...workEntry, deleted: true }, ...parts];
+}
+
+function getChangedEntries(
+  { change, isRefused }: PendingTimeChange,
+  entries: EntriesById,
+): TimeEntry[] {
+  if (change.action === 'submit') {
+    if (isRefused) return [];
+    return change.entryIds
+      .flatMap((id) => entries.get(id) ?? [])
+      .filter((entry) => isEditable(entry) && entry.syncState !== 'failed')
+      .map((entry) => ({ ...entry, status: 'submitted', returnComment: null }));
+  }
+
+  const entry = entries.get(change.entry.id) ?? change.entry;
+  switch (change.action) {
+    case 'create':
+      return [entry];
+    case 'update': {
+      const isBreakOfStoppedTimer = 'breakStartedAt' in change.changes && isFinished(entry);
+      return isBreakOfStoppedTimer ? [] : [updateEntry(entry, change.changes)];
+    }
+    case 'stop': {
+      if (isFinished(entry)) return [];
+      const deleted = getMinutesBetween(change.changes.start, change.changes.end) === 0;
+      return [{ ...updateEntry(entry, change.changes), deleted }];
+    }
+    case 'delete':
+      return [{ ...entry, deleted: !isRefused }];
+    case 'split':
+      return isRefused ? [change.machineEntry] : getSplitEntries(entry, change, entries);
+  }
+}
+
+/**
+ * Returns the entries as they will be after `pendingChanges`, sorted by start. Of two
+ * `storedEntries` with one id, the later one counts.
+ */
+export function applyTimeChanges(
+  storedEntries: readonly TimeEntry[],
+  pendingChanges: readonly PendingTimeChange[],
+): LocalTimeEntry[] {
+  const entries = new Map<string, LocalTimeEntry>(
+    storedEntries.map((entry) => [entry.id, { ...entry, syncState: 'synced' }]),
+  );
+  for (const pending of pendingChanges) {
+    for (const entry of getChangedEntries(pending, entries)) {
+      const refusedItemId = pending.isRefused
+        ? pending.itemId
+        : entries.get(entry.id)?.refusedItemId;
+      entries.set(entry.id, {
+        ...entry,
+        refusedItemId,
+        syncState: refusedItemId ? 'failed' : 'local',
+      });
+    }
+  }
+  return sortByStart([...entries.values()].filter((entry) => !entry.deleted));
+}
+
+/** A timer started here hides one that another device started meanwhile, until it is repaired. */
+export function findRunningTimer(entries: readonly LocalTimeEntry[]): LocalTimeEntry | undefined {
+  const timers = entries.filter((entry) => !isFinished(entry));
+  return timers.findLast((timer) => timer.syncState !== 'synced') ?? timers.at(-1);
+}
+
+/** Refused entries stay visible but count in no total, since they may repeat booked time. */
+export function isBooked(entry: LocalTimeEntry): boolean {
+  return entry.syncState !== 'failed';
+}
