@@ -64,7 +64,7 @@ def get_current_time() -> datetime:
 
 def match_any(column: SQLColumnExpression[Any], values: Iterable[Any]) -> ColumnElement[bool]:
     """Build `column = ANY(values)`. Unlike `in_`, it is not limited to 65,535 values."""
-    array = literal(list(values), ARRAY(column.label(None).type))
+    array: ColumnElement[Any] = literal(list(values), ARRAY(column.label(None).type))
     return column == any_(array)
 
 

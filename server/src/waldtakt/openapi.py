@@ -4,6 +4,7 @@ import json
 from typing import Any
 
 from fastapi.encoders import jsonable_encoder
+from pydantic import BaseModel
 from pydantic.json_schema import models_json_schema
 
 from waldtakt.chat.events import SOCKET_SCHEMAS
@@ -13,8 +14,9 @@ from waldtakt.realtime import SyncChanged
 
 def build_openapi() -> dict[str, Any]:
     document = create_api().openapi()
+    socket_models: list[type[BaseModel]] = [SyncChanged, *SOCKET_SCHEMAS]
     _, socket_schemas = models_json_schema(
-        [(schema, "validation") for schema in (SyncChanged, *SOCKET_SCHEMAS)],
+        [(model, "validation") for model in socket_models],
         ref_template="#/components/schemas/{model}",
     )
     schemas = jsonable_encoder(socket_schemas["$defs"], exclude_none=True)
