@@ -1,3 +1,32 @@
 from fastapi import APIRouter
 
-router = APIRouter(tags=["timesheets"])
+from waldtakt.accounts.dependencies import AuthenticatedLead
+from waldtakt.timesheets import queries, review, schemas
+from waldtakt.timesheets.actor import Actor
+from waldtakt.timesheets.weeks import Week
+from waldtakt.transactions import RequestSession
+
+router = APIRouter(prefix="/team/time", tags=["timesheets"])
+
+
+@router.get("")
+async def list_team_time(
+    session: RequestSession, lead: AuthenticatedLead, week: Week
+) -> list[schemas.TeamMemberTime]:
+    return await review.read_team_time(session, lead, week)
+
+
+@router.post("/approve")
+async def approve_team_time(
+    session: RequestSession, lead: AuthenticatedLead, body: schemas.TimeApproval
+) -> list[schemas.TimeEntry]:
+    await review.approve_entries(session, Actor.from_user(lead), body.entry_ids)
+    return await queries.read_entries_by_id(session, body.entry_ids)
+
+
+@router.post("/return")
+async def return_team_time(
+    session: RequestSession, lead: AuthenticatedLead, body: schemas.TimeReturn
+) -> list[schemas.TimeEntry]:
+    await review.return_entries(session, Actor.from_user(lead), body.entry_ids, body.comment)
+    return await queries.read_entries_by_id(session, body.entry_ids)
