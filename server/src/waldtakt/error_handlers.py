@@ -8,7 +8,6 @@ from fastapi.exceptions import RequestValidationError
 from pydantic import ValidationError
 from sqlalchemy import exc
 from starlette.exceptions import HTTPException
-from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from waldtakt.errors import HTTP_STATUS_BY_CODE, ApiError, ErrorCode
 
@@ -75,24 +74,3 @@ def register_error_handlers(api: FastAPI) -> None:
     # Starlette re-raises, and thereby logs, only what reaches the handler of `Exception`.
     for error_class in (*expected_errors, Exception):
         api.add_exception_handler(error_class, handle_exception)
-
-
-class PayloadTooLargeMiddleware:
-    """Replaces the plain-text 413 of FastAPI's `max_body_size`, which bypasses the handlers."""
-
-    def __init__(self, app: ASGIApp) -> None:
-        self.app = app
-
-    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        is_replaced = False
-
-        async def send_or_replace(message: Message) -> None:
-            nonlocal is_replaced
-            if message["type"] == "http.response.start" and message["status"] == 413:
-                is_replaced = True
-                error = ApiError(ErrorCode.PAYLOAD_TOO_LARGE, "The body exceeds the size limit.")
-                await build_response(error)(scope, receive, send)
-            elif not is_replaced:
-                await send(message)
-
-        await self.app(scope, receive, send_or_replace)

@@ -21,11 +21,12 @@ from waldtakt.config import get_settings
 from waldtakt.database import get_engine
 from waldtakt.documents import routes as document_routes
 from waldtakt.erp import routes as erp_routes
-from waldtakt.error_handlers import PayloadTooLargeMiddleware, register_error_handlers
+from waldtakt.error_handlers import register_error_handlers
 from waldtakt.errors import ErrorResponse
 from waldtakt.log_redaction import install_log_redaction
 from waldtakt.maps import routes as map_routes
 from waldtakt.media import routes as media_routes
+from waldtakt.middleware import API_HEADER, ApiHeaderMiddleware, PayloadTooLargeMiddleware
 from waldtakt.orders import routes as order_routes
 from waldtakt.progress import routes as progress_routes
 from waldtakt.realtime import get_socket_server
@@ -95,11 +96,11 @@ def create_app() -> ASGIApp:
     chat_events.register_events(socket_server)
     # CORS wraps the whole API, so that a browser can also read the 413 and 500 responses.
     http_app = CORSMiddleware(
-        PayloadTooLargeMiddleware(create_api()),
+        ApiHeaderMiddleware(PayloadTooLargeMiddleware(create_api())),
         allow_origins=get_settings().cors_origins,
         allow_methods=["*"],
         allow_headers=["*"],
-        expose_headers=["Retry-After", "Content-Range"],
+        expose_headers=[API_HEADER, "Retry-After", "Content-Range"],
     )
     app: ASGIApp = socketio.ASGIApp(socket_server, http_app)
     return app
