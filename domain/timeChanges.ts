@@ -1,6 +1,6 @@
 // Unsent writes, and what the server will make of them. Applying a change that the server has
 // already stored gives the same result, so a refetch can neither hide nor double a minute.
-import { getMinutesBetween, type Week } from '@/domain/calendar';
+import { getMinutesBetween } from '@/domain/calendar';
 import {
   getDurationMin,
   type Interval,
@@ -10,37 +10,7 @@ import {
 } from '@/domain/timeEntries';
 import { findSplittableEntry, getSplitParts } from '@/domain/timeSplit';
 import type { TimeEntry } from '@/types/models';
-
-export type EntryChanges = Partial<
-  Interval &
-    Pick<
-      TimeEntry,
-      | 'orderId'
-      | 'orderNumber'
-      | 'orderTitle'
-      | 'type'
-      | 'machineId'
-      | 'breakMin'
-      | 'breakStartedAt'
-    >
->;
-
-/**
- * `entry` is the entry as the user saw it. It is the base when no loaded week holds the entry, as
- * when an edit moves it to another week.
- */
-export type TimeChange =
-  | { action: 'create'; entry: TimeEntry }
-  | { action: 'update'; entry: TimeEntry; changes: EntryChanges }
-  | { action: 'stop'; entry: TimeEntry; changes: Interval & { breakMin: number } }
-  | { action: 'delete'; entry: TimeEntry }
-  | {
-      action: 'split';
-      entry: TimeEntry;
-      machineEntry: TimeEntry & Interval;
-      trailingEntryId: string;
-    }
-  | { action: 'submit'; week: Week; entryIds: string[] };
+import type { EntryChanges, TimeChange } from '@/types/outbox/time';
 
 export type PendingTimeChange = { itemId: string; change: TimeChange; isRefused: boolean };
 

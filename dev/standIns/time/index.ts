@@ -1,3 +1,5 @@
 import type { TimeAdapters } from '@/types/adapters/time';
 
-export const timeStandIns: TimeAdapters = {};
+import BrowserDateTimePicker from './BrowserDateTimePicker';
+
+export const timeStandIns: TimeAdapters = { DateTimePicker: BrowserDateTimePicker };
