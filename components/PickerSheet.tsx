@@ -17,7 +17,11 @@ export default function PickerSheet({ title, value, onConfirm, onCancel, renderI
   return (
     <Sheet visible title={title} onClose={onCancel}>
       {renderInput(pickedValue, setPickedValue)}
-      <Button label={t('common.done')} disabled={!pickedValue} onPress={() => onConfirm(pickedValue)} />
+      <Button
+        label={t('common.done')}
+        disabled={!pickedValue}
+        onPress={() => onConfirm(pickedValue)}
+      />
     </Sheet>
   );
 }

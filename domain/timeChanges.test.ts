@@ -1,8 +1,8 @@
 import {
-  createInstant,
-  createInterval,
-  createTimeEntry,
-  createTimer,
+  buildInstant,
+  buildInterval,
+  buildTimeEntry,
+  buildTimer,
 } from '@/dev/testing/factories/time';
 import { applyTimeChanges, findRunningTimer } from '@/domain/timeChanges';
 import { sumDurations } from '@/domain/timeTotals';
@@ -12,12 +12,12 @@ const createRefused = (change) => ({ itemId: 'refused-item', change, isRefused: 
 const createStop = (entry, endTime) => ({
   action: 'stop',
   entry,
-  changes: { start: entry.start, end: createInstant(endTime), breakMin: 0 },
+  changes: { start: entry.start, end: buildInstant(endTime), breakMin: 0 },
 });
 const getDurations = (entries) => entries.map((entry) => entry.durationMin);
 
 test('a created entry that the server already stored counts once', () => {
-  const entry = createTimeEntry();
+  const entry = buildTimeEntry();
 
   const entries = applyTimeChanges([entry], [createPending({ action: 'create', entry })]);
 
@@ -25,8 +25,8 @@ test('a created entry that the server already stored counts once', () => {
 });
 
 test('an edit shows an entry that no loaded week holds', () => {
-  const entry = createTimeEntry(createInterval('08:00', '12:00', '2026-12-01'));
-  const changes = createInterval('08:00', '13:00');
+  const entry = buildTimeEntry(buildInterval('08:00', '12:00', '2026-12-01'));
+  const changes = buildInterval('08:00', '13:00');
 
   const entries = applyTimeChanges([], [createPending({ action: 'update', entry, changes })]);
 
@@ -34,7 +34,7 @@ test('an edit shows an entry that no loaded week holds', () => {
 });
 
 test('an edit keeps the fields that another device changed', () => {
-  const entry = createTimeEntry();
+  const entry = buildTimeEntry();
   const edit = createPending({ action: 'update', entry, changes: { breakMin: 30 } });
 
   const entries = applyTimeChanges([{ ...entry, orderId: 'order-2' }], [edit]);
@@ -43,13 +43,13 @@ test('an edit keeps the fields that another device changed', () => {
 });
 
 test('a deleted entry is hidden', () => {
-  const entry = createTimeEntry();
+  const entry = buildTimeEntry();
 
   expect(applyTimeChanges([entry], [createPending({ action: 'delete', entry })])).toEqual([]);
 });
 
 test('a refused deletion leaves the entry visible as failed', () => {
-  const entry = createTimeEntry();
+  const entry = buildTimeEntry();
 
   const entries = applyTimeChanges([entry], [createRefused({ action: 'delete', entry })]);
 
@@ -58,21 +58,21 @@ test('a refused deletion leaves the entry visible as failed', () => {
 
 describe('a timer', () => {
   test('that was started and stopped offline is one entry', () => {
-    const timer = createTimer();
+    const timer = buildTimer();
     const changes = [{ action: 'create', entry: timer }, createStop(timer, '08:30')];
 
     expect(getDurations(applyTimeChanges([], changes.map(createPending)))).toEqual([30]);
   });
 
   test('that is stopped within its start minute leaves no entry', () => {
-    const timer = createTimer();
+    const timer = buildTimer();
 
     expect(applyTimeChanges([timer], [createPending(createStop(timer, '08:00'))])).toEqual([]);
   });
 
   test('that another device stopped keeps that end', () => {
-    const timer = createTimer();
-    const stoppedElsewhere = createTimeEntry({ id: timer.id });
+    const timer = buildTimer();
+    const stoppedElsewhere = buildTimeEntry({ id: timer.id });
 
     const entries = applyTimeChanges(
       [stoppedElsewhere],
@@ -83,11 +83,11 @@ describe('a timer', () => {
   });
 
   test('that another device stopped takes no break', () => {
-    const timer = createTimer();
+    const timer = buildTimer();
     const changes = { breakStartedAt: null, breakMin: 30 };
 
     const entries = applyTimeChanges(
-      [createTimeEntry({ id: timer.id })],
+      [buildTimeEntry({ id: timer.id })],
       [createPending({ action: 'update', entry: timer, changes })],
     );
 
@@ -95,8 +95,8 @@ describe('a timer', () => {
   });
 
   test("started here runs in place of another device's", () => {
-    const ownTimer = createTimer();
-    const otherTimer = createTimer({ start: createInstant('09:00') });
+    const ownTimer = buildTimer();
+    const otherTimer = buildTimer({ start: buildInstant('09:00') });
 
     const entries = applyTimeChanges(
       [otherTimer],
@@ -108,11 +108,11 @@ describe('a timer', () => {
 });
 
 describe('a split', () => {
-  const entry = createTimeEntry({ ...createInterval('06:00', '16:00'), breakMin: 30 });
+  const entry = buildTimeEntry({ ...buildInterval('06:00', '16:00'), breakMin: 30 });
   const createSplit = (startTime) => ({
     action: 'split',
     entry,
-    machineEntry: createTimeEntry({ ...createInterval(startTime, '15:00'), type: 'machine' }),
+    machineEntry: buildTimeEntry({ ...buildInterval(startTime, '15:00'), type: 'machine' }),
     trailingEntryId: 'trailing',
   });
 
@@ -150,7 +150,7 @@ describe('a submission', () => {
 
   test('of five offline entries of 480 min locks 2,400 min', () => {
     const created = [11, 12, 13, 14, 15].map((day) =>
-      createTimeEntry(createInterval('07:00', '15:00', `2027-01-${day}`)),
+      buildTimeEntry(buildInterval('07:00', '15:00', `2027-01-${day}`)),
     );
     const creations = created.map((entry) => createPending({ action: 'create', entry }));
 
@@ -160,7 +160,7 @@ describe('a submission', () => {
   });
 
   test('does not lock a refused entry', () => {
-    const entry = createTimeEntry();
+    const entry = buildTimeEntry();
 
     const entries = applyTimeChanges(
       [],
@@ -171,7 +171,7 @@ describe('a submission', () => {
   });
 
   test('clears the comment of a returned entry', () => {
-    const entry = createTimeEntry({ status: 'returned', returnComment: 'Break missing' });
+    const entry = buildTimeEntry({ status: 'returned', returnComment: 'Break missing' });
 
     expect(applyTimeChanges([entry], [createSubmit([entry])])).toMatchObject([
       { status: 'submitted', returnComment: null },

@@ -41,7 +41,7 @@ function getSplitEntries(
   }
   const baseByRole = {
     leading: workEntry,
-    machine: machineEntry,
+    machine: { ...machineEntry, status: workEntry.status, returnComment: workEntry.returnComment },
     trailing: { ...workEntry, id: trailingEntryId },
   };
   const parts = getSplitParts(workEntry, machineEntry).map(({ role, ...changes }) =>
@@ -107,6 +107,13 @@ export function applyTimeChanges(
     }
   }
   return sortByStart([...entries.values()].filter((entry) => !entry.deleted));
+}
+
+/** The order that `change` books time on for the first time, which starts it if it is Open. */
+export function getBookedOrderId(change: TimeChange): string | undefined {
+  if (change.action === 'create') return change.entry.orderId;
+  if (change.action === 'split') return change.machineEntry.orderId;
+  return change.action === 'update' ? change.changes.orderId : undefined;
 }
 
 /** A timer started here hides one that another device started meanwhile, until it is repaired. */

@@ -103,7 +103,10 @@ export function createRepairChange(
   const { entry } = refusedChange;
   const { orderId, orderNumber, orderTitle, type, machineId, start, end, breakMin } = newEntry;
   const isOnlyStop =
-    !isFinished(entry) && orderId === entry.orderId && type === entry.type && machineId === entry.machineId;
+    !isFinished(entry) &&
+    orderId === entry.orderId &&
+    type === entry.type &&
+    machineId === entry.machineId;
   if (isOnlyStop) return { action: 'stop', entry, changes: { start, end, breakMin } };
   const changes = { orderId, orderNumber, orderTitle, type, machineId, start, end, breakMin };
   return { action: 'update', entry, changes };

@@ -1,8 +1,8 @@
-import { createInterval, createTimeEntry } from '@/dev/testing/factories/time';
+import { buildInterval, buildTimeEntry } from '@/dev/testing/factories/time';
 import { getDurationMin, validateTimeValues } from '@/domain/timeEntries';
 import ruleCases from '@/server/tests/rule_cases.json';
 
-const morning = createInterval('08:00', '12:00');
+const morning = buildInterval('08:00', '12:00');
 
 test.each(ruleCases.timeValidation)('$name has the error $error', (ruleCase) => {
   expect(validateTimeValues(ruleCase, [])).toBe(ruleCase.error);
@@ -16,14 +16,14 @@ test.each(ruleCases.timeValidation.filter(({ error }) => !error))(
 );
 
 test('an entry that shares an hour with another overlaps', () => {
-  const entry = createTimeEntry(createInterval('11:00', '13:00'));
+  const entry = buildTimeEntry(buildInterval('11:00', '13:00'));
 
   expect(validateTimeValues(entry, [morning])).toBe('time_entry_overlap');
 });
 
 test('a Machine entry inside a Work entry overlaps', () => {
-  const entry = createTimeEntry({
-    ...createInterval('09:00', '10:00'),
+  const entry = buildTimeEntry({
+    ...buildInterval('09:00', '10:00'),
     type: 'machine',
     machineId: 'm',
   });
@@ -33,7 +33,7 @@ test('a Machine entry inside a Work entry overlaps', () => {
 
 test('an entry may start in the minute in which a timer stopped', () => {
   const stoppedTimer = { start: '2027-01-11T08:00:40+01:00', end: '2027-01-11T12:00:40+01:00' };
-  const entry = createTimeEntry(createInterval('12:00', '13:00'));
+  const entry = buildTimeEntry(buildInterval('12:00', '13:00'));
 
   expect(validateTimeValues(entry, [stoppedTimer])).toBeNull();
 });

@@ -1,14 +1,14 @@
 import {
-  createInstant,
-  createInterval,
-  createTimeEntry,
+  buildInstant,
+  buildInterval,
+  buildTimeEntry,
   TIME_ZONE,
 } from '@/dev/testing/factories/time';
 import { getDurationMin } from '@/domain/timeEntries';
 import { createTimeFormSchema, toStopForm, toTimeForm } from '@/domain/timeForm';
 
 function parseForm(fields, context = {}) {
-  const form = { ...toTimeForm(createTimeEntry(), TIME_ZONE), ...fields };
+  const form = { ...toTimeForm(buildTimeEntry(), TIME_ZONE), ...fields };
   return createTimeFormSchema({ timeZone: TIME_ZONE, others: [], ...context }).safeParse(form);
 }
 
@@ -33,7 +33,7 @@ test('a duration ends after the duration plus the break', () => {
     breakMin: '30',
   });
 
-  expect(data).toMatchObject(createInterval('07:00', '15:45'));
+  expect(data).toMatchObject(buildInterval('07:00', '15:45'));
 });
 
 test('a Work entry drops a machine that was picked before', () => {
@@ -58,7 +58,7 @@ test.each([
 
 describe('an entry in the hour that occurs twice', () => {
   // 02:45 summer time to 02:15 winter time.
-  const original = createTimeEntry({ start: '2026-10-25T00:45:00Z', end: '2026-10-25T01:15:00Z' });
+  const original = buildTimeEntry({ start: '2026-10-25T00:45:00Z', end: '2026-10-25T01:15:00Z' });
   const form = toTimeForm(original, TIME_ZONE);
 
   test('keeps both instants when only the break is edited', () => {
@@ -75,16 +75,16 @@ describe('an entry in the hour that occurs twice', () => {
 });
 
 test('moving an entry to another date moves its end too', () => {
-  const original = createTimeEntry();
+  const original = buildTimeEntry();
 
   const { data } = parseForm({ date: '2027-01-08' }, { original });
 
-  expect(data).toMatchObject(createInterval('08:00', '12:00', '2027-01-08'));
+  expect(data).toMatchObject(buildInterval('08:00', '12:00', '2027-01-08'));
 });
 
 describe('a timer started on Friday 06:00 and stopped on Monday', () => {
-  const start = createInstant('06:00', '2027-01-08');
-  const form = toStopForm(createTimeEntry({ start, end: createInstant('06:10') }), 0, TIME_ZONE);
+  const start = buildInstant('06:00', '2027-01-08');
+  const form = toStopForm(buildTimeEntry({ start, end: buildInstant('06:10') }), 0, TIME_ZONE);
   const context = { original: { start, end: null } };
 
   test('cannot be saved until an end is entered', () => {

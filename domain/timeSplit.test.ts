@@ -1,4 +1,4 @@
-import { createInterval, createTimeEntry } from '@/dev/testing/factories/time';
+import { buildInterval, buildTimeEntry } from '@/dev/testing/factories/time';
 import { getDurationMin } from '@/domain/timeEntries';
 import { findSplittableEntry, getSplitParts, validateSplitParts } from '@/domain/timeSplit';
 import ruleCases from '@/server/tests/rule_cases.json';
@@ -14,7 +14,7 @@ test.each(ruleCases.splits.filter(({ parts }) => parts))('$name', ({ work, machi
 });
 
 test.each(ruleCases.splits)('$name has the error $error', ({ work, machine, error }) => {
-  const actualError = findSplittableEntry(machine, [createTimeEntry(work)])
+  const actualError = findSplittableEntry(machine, [buildTimeEntry(work)])
     ? validateSplitParts(getSplitParts(work, machine))
     : 'time_entry_split_invalid';
 
@@ -24,8 +24,8 @@ test.each(ruleCases.splits)('$name has the error $error', ({ work, machine, erro
 test.each([{ status: 'submitted' }, { status: 'approved' }, { type: 'machine' }])(
   'an entry with %j cannot be split',
   (overrides) => {
-    const entry = createTimeEntry(overrides);
+    const entry = buildTimeEntry(overrides);
 
-    expect(findSplittableEntry(createInterval('09:00', '10:00'), [entry])).toBeUndefined();
+    expect(findSplittableEntry(buildInterval('09:00', '10:00'), [entry])).toBeUndefined();
   },
 );

@@ -1,23 +1,23 @@
-import { createInstant, createInterval, createTimer } from '@/dev/testing/factories/time';
+import { buildInstant, buildInterval, buildTimer } from '@/dev/testing/factories/time';
 import { getDurationMin } from '@/domain/timeEntries';
 import { getStopValues, getWorkedSeconds, needsCorrection } from '@/domain/timer';
 
 test('a timer from 08:00:40 to 12:00:40 books 240 min', () => {
-  const timer = createTimer({ start: '2027-01-11T08:00:40+01:00' });
+  const timer = buildTimer({ start: '2027-01-11T08:00:40+01:00' });
 
   expect(getDurationMin(getStopValues(timer, '2027-01-11T12:00:40+01:00'))).toBe(240);
 });
 
 test('Stop adds the running break to the finished ones', () => {
-  const timer = createTimer({ breakMin: 15, breakStartedAt: createInstant('11:30') });
+  const timer = buildTimer({ breakMin: 15, breakStartedAt: buildInstant('11:30') });
 
-  expect(getStopValues(timer, createInstant('12:00')).breakMin).toBe(45);
+  expect(getStopValues(timer, buildInstant('12:00')).breakMin).toBe(45);
 });
 
 test('the working time stands still during a break', () => {
-  const timer = createTimer({ breakMin: 15, breakStartedAt: createInstant('10:00') });
+  const timer = buildTimer({ breakMin: 15, breakStartedAt: buildInstant('10:00') });
 
-  expect(getWorkedSeconds(timer, createInstant('10:20'))).toBe(105 * 60);
+  expect(getWorkedSeconds(timer, buildInstant('10:20'))).toBe(105 * 60);
 });
 
 test.each([
@@ -26,11 +26,11 @@ test.each([
   { name: 'at 12 h', now: '20:00', expected: true },
   { name: 'after the clock was set back', now: '07:30', expected: true },
 ])('a stop $name needs a correction: $expected', ({ now, expected }) => {
-  expect(needsCorrection(createTimer(), createInstant(now), [])).toBe(expected);
+  expect(needsCorrection(buildTimer(), buildInstant(now), [])).toBe(expected);
 });
 
 test('a stop that overlaps an entry needs a correction', () => {
-  const others = [createInterval('09:00', '10:00')];
+  const others = [buildInterval('09:00', '10:00')];
 
-  expect(needsCorrection(createTimer(), createInstant('12:00'), others)).toBe(true);
+  expect(needsCorrection(buildTimer(), buildInstant('12:00'), others)).toBe(true);
 });

@@ -1,6 +1,8 @@
 import { LONG_TIMER_MIN } from '@/constants/time';
-import { getMinutesBetween, type Instant, truncateToMinute } from '@/domain/calendar';
+import { getLocalDate, getMinutesBetween, type Instant, truncateToMinute } from '@/domain/calendar';
+import { isBooked, type LocalTimeEntry } from '@/domain/timeChanges';
 import { type Interval, type TimeValues, validateTimeValues } from '@/domain/timeEntries';
+import { sumDurations } from '@/domain/timeTotals';
 import type { TimeEntry } from '@/types/models';
 
 /** The finished breaks plus the one that is running. */
@@ -13,6 +15,23 @@ export function getBreakMin(timer: TimeEntry, now: Instant): number {
 export function getWorkedSeconds(timer: TimeEntry, now: Instant): number {
   const elapsedMs = new Date(timer.breakStartedAt ?? now).getTime() - Date.parse(timer.start);
   return Math.max(0, Math.floor(elapsedMs / 1000) - timer.breakMin * 60);
+}
+
+/** Today's finished entries plus the running timer, if it was started today. */
+export function getBookedTodayMin(
+  finishedEntries: readonly LocalTimeEntry[],
+  timer: LocalTimeEntry | undefined,
+  now: Instant,
+  timeZone: string,
+): number {
+  const today = getLocalDate(now, timeZone);
+  const isCounted = (entry: LocalTimeEntry) =>
+    isBooked(entry) && getLocalDate(entry.start, timeZone) === today;
+  // The week can be refetched before the timer, and then holds it as a finished entry.
+  const isTimerCounted =
+    timer && isCounted(timer) && !finishedEntries.some(({ id }) => id === timer.id);
+  const runningMin = isTimerCounted ? Math.floor(getWorkedSeconds(timer, now) / 60) : 0;
+  return sumDurations(finishedEntries.filter(isCounted)) + runningMin;
 }
 
 export function isRunningLong(timer: TimeEntry, now: Instant): boolean {

@@ -1,7 +1,7 @@
 import {
-  createInstant,
-  createInterval,
-  createTimeEntry,
+  buildInstant,
+  buildInterval,
+  buildTimeEntry,
   TIME_ZONE,
 } from '@/dev/testing/factories/time';
 import { groupByDay } from '@/domain/timeTotals';
@@ -22,7 +22,7 @@ test.each([
   { end: '16:45', breakMin: 45, workedMin: 600, expected: [] },
   { end: '16:46', breakMin: 45, workedMin: 601, expected: ['over10Hours'] },
 ])('$workedMin min with a $breakMin min break gives $expected', ({ end, breakMin, expected }) => {
-  const entry = createTimeEntry({ ...createInterval('06:00', end), breakMin });
+  const entry = buildTimeEntry({ ...buildInterval('06:00', end), breakMin });
 
   expect(getKinds([entry])).toEqual(expected);
 });
@@ -32,8 +32,8 @@ test.each([
   { start: '12:14', gapMin: 14, expected: ['breakUnder30'] },
 ])('a gap of $gapMin min and a 20 min break give $expected', ({ start, expected }) => {
   const entries = [
-    createTimeEntry({ ...createInterval('07:00', '12:00'), breakMin: 20 }),
-    createTimeEntry(createInterval(start, '15:00')),
+    buildTimeEntry({ ...buildInterval('07:00', '12:00'), breakMin: 20 }),
+    buildTimeEntry(buildInterval(start, '15:00')),
   ];
 
   expect(getKinds(entries)).toEqual(expected);
@@ -44,15 +44,15 @@ test.each([
   { start: '06:59', restMin: 659, expected: ['restUnder11Hours'] },
 ])('$restMin min between two working days gives $expected', ({ start, expected }) => {
   const entries = [
-    createTimeEntry(createInterval('16:00', '20:00', '2027-01-11')),
-    createTimeEntry(createInterval(start, '10:00', '2027-01-12')),
+    buildTimeEntry(buildInterval('16:00', '20:00', '2027-01-11')),
+    buildTimeEntry(buildInterval(start, '10:00', '2027-01-12')),
   ];
 
   expect(getKinds(entries)).toEqual(expected);
 });
 
 test("the rest before Monday counts from the previous week's last entry", () => {
-  const monday = createTimeEntry(createInterval('06:00', '10:00'));
+  const monday = buildTimeEntry(buildInterval('06:00', '10:00'));
 
-  expect(getKinds([monday], createInstant('22:00', '2027-01-10'))).toEqual(['restUnder11Hours']);
+  expect(getKinds([monday], buildInstant('22:00', '2027-01-10'))).toEqual(['restUnder11Hours']);
 });

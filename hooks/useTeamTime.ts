@@ -39,14 +39,16 @@ export function useReviewActions(week: Week) {
       void cache.queryClient.invalidateQueries({ queryKey });
       throw error;
     });
-    const getCurrent = (entry: TimeEntry) => reviewedEntries.find(({ id }) => id === entry.id) ?? entry;
+    const getCurrent = (entry: TimeEntry) =>
+      reviewedEntries.find(({ id }) => id === entry.id) ?? entry;
     await cache.write(queryKey, (members) =>
       members?.map((member) => ({ ...member, entries: member.entries.map(getCurrent) })),
     );
   }
 
   return {
-    approveEntries: (entries: readonly TimeEntry[]) => cacheReview(approveEntries(api, getIds(entries))),
+    approveEntries: (entries: readonly TimeEntry[]) =>
+      cacheReview(approveEntries(api, getIds(entries))),
     returnEntries: (entries: readonly TimeEntry[], comment: string) =>
       cacheReview(returnEntries(api, getIds(entries), comment)),
   };

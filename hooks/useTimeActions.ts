@@ -23,7 +23,11 @@ export function useTimeActions() {
   const enqueueChange = (change: TimeChange) => outbox.enqueue('time.change', change);
   const buildEntry = <Input extends EntryInput | TimerInput>(input: Input) =>
     createDraftEntry(device.createUuid(), userId, input);
-  const buildSplit = (workEntry: TimeEntry, input: EntryInput, id = device.createUuid()): TimeChange => ({
+  const buildSplit = (
+    workEntry: TimeEntry,
+    input: EntryInput,
+    id = device.createUuid(),
+  ): TimeChange => ({
     action: 'split',
     entry: workEntry,
     machineEntry: createDraftEntry(id, userId, { ...input, breakMin: 0 }),
@@ -31,16 +35,19 @@ export function useTimeActions() {
   });
 
   return {
-    createEntry: (input: EntryInput | TimerInput) => enqueueChange({ action: 'create', entry: buildEntry(input) }),
+    createEntry: (input: EntryInput | TimerInput) =>
+      enqueueChange({ action: 'create', entry: buildEntry(input) }),
 
     async updateEntry(entry: TimeEntry, input: EntryInput): Promise<void> {
       const changes = getEntryChanges(entry, input);
-      if (Object.keys(changes).length > 0) await enqueueChange({ action: 'update', entry, changes });
+      if (Object.keys(changes).length > 0)
+        await enqueueChange({ action: 'update', entry, changes });
     },
 
     deleteEntry: (entry: TimeEntry) => enqueueChange({ action: 'delete', entry }),
 
-    splitEntry: (workEntry: TimeEntry, machineInput: EntryInput) => enqueueChange(buildSplit(workEntry, machineInput)),
+    splitEntry: (workEntry: TimeEntry, machineInput: EntryInput) =>
+      enqueueChange(buildSplit(workEntry, machineInput)),
 
     submitWeek: (week: Week, entries: readonly TimeEntry[]) =>
       enqueueChange({ action: 'submit', week, entryIds: entries.map(({ id }) => id) }),
@@ -57,7 +64,11 @@ export function useTimeActions() {
       enqueueChange({ action: 'stop', entry: timer, changes: { start, end, breakMin } }),
 
     repairEntry(item: OutboxItem<'time.change'>, repair: Repair, input: EntryInput): Promise<void> {
-      const change = createRepairChange(item.payload, buildEntry(input), item.errorCode === 'not_found');
+      const change = createRepairChange(
+        item.payload,
+        buildEntry(input),
+        item.errorCode === 'not_found',
+      );
       return repairTimeItem(outbox, repair, change);
     },
 

@@ -7,6 +7,7 @@ import {
   applyTimeChanges,
   findRunningTimer,
   type FinishedTimeEntry,
+  getBookedOrderId,
   type LocalTimeEntry,
   type PendingTimeChange,
 } from '@/domain/timeChanges';
@@ -32,7 +33,12 @@ export function useUnsentTimeItems() {
 export function usePendingTimeChanges(): PendingTimeChange[] {
   const items = useUnsentTimeItems();
   return useMemo(
-    () => items.map(({ id, payload, state }) => ({ itemId: id, change: payload, isRefused: state === 'refused' })),
+    () =>
+      items.map(({ id, payload, state }) => ({
+        itemId: id,
+        change: payload,
+        isRefused: state === 'refused',
+      })),
     [items],
   );
 }
@@ -41,14 +47,17 @@ export function useCurrentWeek(): Week {
   return getWeek(useNow(), useCurrentUser().timeZone);
 }
 
-const combineWeeks = (results: UseQueryResult<TimeEntry[]>[]) => results.flatMap(({ data }) => data ?? []);
+const combineWeeks = (results: UseQueryResult<TimeEntry[]>[]) =>
+  results.flatMap(({ data }) => data ?? []);
 
 /** What the server last reported for the timer, `week` and the two weeks beside it. */
 export function useStoredTimeEntries(week: Week): TimeEntry[] {
   const userServices = useUserServices();
   const timer = useQuery(getRunningTimerQuery(userServices)).data;
   const weekEntries = useQueries({
-    queries: getSurroundingWeeks(week).map((nearbyWeek) => getWeekEntriesQuery(userServices, nearbyWeek)),
+    queries: getSurroundingWeeks(week).map((nearbyWeek) =>
+      getWeekEntriesQuery(userServices, nearbyWeek),
+    ),
     combine: combineWeeks,
   });
   return useMemo(() => (timer ? [timer, ...weekEntries] : weekEntries), [timer, weekEntries]);
@@ -92,7 +101,7 @@ export function useReturnedEntries(): LocalTimeEntry[] {
 export function useOrderIdsWithPendingTime(): Set<string> {
   const pendingChanges = usePendingTimeChanges();
   return useMemo(
-    () => new Set(pendingChanges.flatMap(({ change }) => (change.action === 'create' ? [change.entry.orderId] : []))),
+    () => new Set(pendingChanges.flatMap(({ change }) => getBookedOrderId(change) ?? [])),
     [pendingChanges],
   );
 }

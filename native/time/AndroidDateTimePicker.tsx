@@ -8,7 +8,12 @@ import { fromPickerDate, PICKER_TIME_ZONE, toPickerDate } from './pickerValues';
 const MONDAY = 1;
 
 /** Uses the imperative API, because the library's component resets its dialog on each render. */
-export default function AndroidDateTimePicker({ mode, value, onConfirm, onCancel }: DateTimePickerProps) {
+export default function AndroidDateTimePicker({
+  mode,
+  value,
+  onConfirm,
+  onCancel,
+}: DateTimePickerProps) {
   const handleValueChange = useEffectEvent((date: Date) => onConfirm(fromPickerDate(mode, date)));
   const handleDismiss = useEffectEvent(onCancel);
 

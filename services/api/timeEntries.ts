@@ -9,7 +9,11 @@ export async function sendTimeChange(
   mutationId: string,
 ): Promise<TimeEntry[]> {
   if (change.action === 'submit') {
-    const body: Schemas['WeekSubmission'] = { mutationId, week: change.week, entryIds: change.entryIds };
+    const body: Schemas['WeekSubmission'] = {
+      mutationId,
+      week: change.week,
+      entryIds: change.entryIds,
+    };
     return api.post('/time-entries/submit-week', body);
   }
 
@@ -17,7 +21,15 @@ export async function sendTimeChange(
   switch (change.action) {
     case 'create': {
       const { id, orderId, type, machineId, start, end, breakMin } = change.entry;
-      const body: Schemas['TimeEntryCreate'] = { id, orderId, type, machineId, start, end, breakMin };
+      const body: Schemas['TimeEntryCreate'] = {
+        id,
+        orderId,
+        type,
+        machineId,
+        start,
+        end,
+        breakMin,
+      };
       return [await api.post('/time-entries', body)];
     }
     case 'update': {
@@ -44,6 +56,10 @@ export function approveEntries(api: ApiClient, entryIds: string[]): Promise<Time
   return api.post('/team/time/approve', { entryIds });
 }
 
-export function returnEntries(api: ApiClient, entryIds: string[], comment: string): Promise<TimeEntry[]> {
+export function returnEntries(
+  api: ApiClient,
+  entryIds: string[],
+  comment: string,
+): Promise<TimeEntry[]> {
   return api.post('/team/time/return', { entryIds, comment });
 }

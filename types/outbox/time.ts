@@ -7,7 +7,13 @@ export type EntryChanges = Partial<
   Interval &
     Pick<
       TimeEntry,
-      'orderId' | 'orderNumber' | 'orderTitle' | 'type' | 'machineId' | 'breakMin' | 'breakStartedAt'
+      | 'orderId'
+      | 'orderNumber'
+      | 'orderTitle'
+      | 'type'
+      | 'machineId'
+      | 'breakMin'
+      | 'breakStartedAt'
     >
 >;
 
@@ -20,7 +26,12 @@ export type TimeChange =
   | { action: 'update'; entry: TimeEntry; changes: EntryChanges }
   | { action: 'stop'; entry: TimeEntry; changes: Interval & { breakMin: number } }
   | { action: 'delete'; entry: TimeEntry }
-  | { action: 'split'; entry: TimeEntry; machineEntry: TimeEntry & Interval; trailingEntryId: string }
+  | {
+      action: 'split';
+      entry: TimeEntry;
+      machineEntry: TimeEntry & Interval;
+      trailingEntryId: string;
+    }
   | { action: 'submit'; week: string; entryIds: string[] };
 
 export interface TimePayloads {

@@ -8,17 +8,17 @@ const DEFAULT_DATE = '2027-01-11';
 let entryCount = 0;
 
 /** The instant of a company wall-clock time, by default on Monday, 11 January 2027. */
-export function createInstant(time: string, date = DEFAULT_DATE): string {
+export function buildInstant(time: string, date = DEFAULT_DATE): string {
   const instant = toInstant(date, time, TIME_ZONE);
   if (!instant) throw new Error(`${date} ${time} does not exist in ${TIME_ZONE}.`);
   return instant;
 }
 
-export function createInterval(startTime: string, endTime: string, date = DEFAULT_DATE): Interval {
-  return { start: createInstant(startTime, date), end: createInstant(endTime, date) };
+export function buildInterval(startTime: string, endTime: string, date = DEFAULT_DATE): Interval {
+  return { start: buildInstant(startTime, date), end: buildInstant(endTime, date) };
 }
 
-export function createTimer(overrides: Partial<TimeEntry> = {}): TimeEntry {
+export function buildTimer(overrides: Partial<TimeEntry> = {}): TimeEntry {
   entryCount += 1;
   return {
     id: `entry-${entryCount}`,
@@ -28,7 +28,7 @@ export function createTimer(overrides: Partial<TimeEntry> = {}): TimeEntry {
     orderTitle: 'Spruce thinning',
     type: 'work',
     machineId: null,
-    start: createInstant('08:00'),
+    start: buildInstant('08:00'),
     end: null,
     breakMin: 0,
     breakStartedAt: null,
@@ -41,9 +41,9 @@ export function createTimer(overrides: Partial<TimeEntry> = {}): TimeEntry {
 }
 
 /** A finished draft, by default from 08:00 to 12:00. */
-export function createTimeEntry(
+export function buildTimeEntry(
   overrides: Partial<TimeEntry & Interval> = {},
 ): TimeEntry & Interval {
-  const entry = { ...createTimer(), ...createInterval('08:00', '12:00'), ...overrides };
+  const entry = { ...buildTimer(), ...buildInterval('08:00', '12:00'), ...overrides };
   return { ...entry, durationMin: getDurationMin(entry) };
 }

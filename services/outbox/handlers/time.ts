@@ -1,3 +1,4 @@
+import { getBookedOrderId } from '@/domain/timeChanges';
 import { getSavedEntry } from '@/domain/timeEdits';
 import { sendTimeChange } from '@/services/api/timeEntries';
 import type { UserContext } from '@/services/context';
@@ -25,7 +26,10 @@ function startCachedOrder(context: UserContext, orderId: string): Promise<void> 
     const openOrder = list?.orders.find(({ id, status }) => id === orderId && status === 'open');
     if (!list || !openOrder) return undefined;
     const startedOrder = { ...openOrder, status: 'in_progress' as const };
-    return { ...list, orders: list.orders.map((order) => (order === openOrder ? startedOrder : order)) };
+    return {
+      ...list,
+      orders: list.orders.map((order) => (order === openOrder ? startedOrder : order)),
+    };
   });
 }
 
@@ -48,7 +52,8 @@ export const timeHandlers: OutboxHandlers<keyof TimePayloads> = {
         }
         throw error;
       }
-      if (change.action === 'create') await startCachedOrder(context, change.entry.orderId);
+      const orderId = getBookedOrderId(change);
+      if (orderId) await startCachedOrder(context, orderId);
     },
   },
 };
