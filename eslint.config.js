@@ -30,6 +30,7 @@ module.exports = defineConfig([
     'ios',
     'android',
     'dev/.data',
+    'dev/public',
     'test-results',
     'types/api.d.ts',
   ]),
