@@ -1,0 +1,66 @@
+import { mkdir, rm } from 'node:fs/promises';
+import path from 'node:path';
+
+import { getLocalDate } from '@/domain/calendar';
+import { createApiClient, signIn } from '@/scripts/lib/apiClient';
+import { COMPANY_TIME_ZONE } from '@/scripts/lib/companyTime';
+import { devDirectory, getPythonTool } from '@/scripts/lib/paths';
+import { getCommandOutput } from '@/scripts/lib/processes';
+import { createCliCommand, getApiUrl, type Installation } from '@/scripts/lib/server';
+
+import { loadChats } from './chats';
+import { type DemoContext, mapValues } from './context';
+import { loadHours } from './hours';
+import { loadMachines, loadOrders, loadUsers } from './officeData';
+import { DEMO_USERS } from './people';
+import { loadProgress, setFinalStatuses } from './progress';
+
+async function generateFiles(outputDirectory: string): Promise<void> {
+  await mkdir(outputDirectory);
+  await getCommandOutput({
+    executable: getPythonTool('python'),
+    args: [path.join(devDirectory, 'demo/files/generate.py'), outputDirectory],
+  });
+}
+
+/** Fills an empty, running installation through its public interfaces, with dates up to `now`. */
+export async function loadDemoData(
+  installation: Installation,
+  erpKey: string,
+  now = new Date(),
+): Promise<void> {
+  const apiUrl = getApiUrl(installation);
+  const erp = createApiClient(apiUrl, erpKey);
+  const today = getLocalDate(now, COMPANY_TIME_ZONE);
+  const filesDirectory = path.join(installation.dataDirectory, 'demo-files');
+  await Promise.all([generateFiles(filesDirectory), loadUsers(erp)]);
+
+  const context: DemoContext = {
+    now,
+    today,
+    erp,
+    filesDirectory,
+    clients: await mapValues(DEMO_USERS, (user) => signIn(apiUrl, user)),
+    machineIds: await loadMachines(erp),
+    orderIds: await loadOrders(erp, today, filesDirectory),
+  };
+  await Promise.all([
+    getCommandOutput(
+      createCliCommand(installation, [
+        'import',
+        'tiles',
+        path.join(filesDirectory, 'forest.mbtiles'),
+      ]),
+    ),
+    loadHours(context),
+    loadProgress(context),
+    loadChats(context),
+  ]);
+  await setFinalStatuses(context);
+  // A phone's sync reads the orders, which sets the last sync time that the review shows.
+  await context.clients.tom.get('/orders');
+  await erp.put('/erp/users', [
+    { personnelNumber: DEMO_USERS.paul.personnelNumber, active: false },
+  ]);
+  await rm(filesDirectory, { recursive: true });
+}
