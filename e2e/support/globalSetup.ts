@@ -1,0 +1,5 @@
+import { startTestEnvironment } from './testEnvironment';
+
+export default function setUpTests() {
+  return startTestEnvironment();
+}

@@ -1,0 +1,97 @@
+import { type BrowserContext, expect, type Page, type WebSocketRoute } from '@playwright/test';
+
+import { PREVIEW_ORIGIN } from './preview';
+
+type Credentials = { email: string; password: string };
+
+/** The browser logs every failed request, which offline work and refusals are meant to cause. */
+const NETWORK_ERROR_PATTERN = /^(Failed to load resource|WebSocket connection to)/;
+
+/** The app in one browser context, with its own storage, connection and clock. */
+export class Phone {
+  /** Uncaught exceptions and console errors. */
+  readonly errors: string[] = [];
+  private readonly sockets = new Set<WebSocketRoute>();
+  private isOffline = false;
+
+  constructor(
+    readonly context: BrowserContext,
+    readonly page: Page,
+  ) {
+    page.on('pageerror', (error) => this.errors.push(error.stack ?? error.message));
+    page.on('console', (message) => {
+      if (message.type() === 'error' && !NETWORK_ERROR_PATTERN.test(message.text())) {
+        this.errors.push(message.text());
+      }
+    });
+  }
+
+  /** Opens the app for the first time, with the clock running from `time`. */
+  async start(time = new Date()): Promise<void> {
+    await this.context.clock.install({ time });
+    await this.context.routeWebSocket(/socket\.io/, (socket) => this.handleSocket(socket));
+    await this.page.goto(PREVIEW_ORIGIN);
+  }
+
+  /** Kills and reopens the app: only stored data survives. */
+  async restart(): Promise<void> {
+    await this.page.reload();
+  }
+
+  /** Fills in and submits the sign-in form, whatever the outcome. */
+  async submitSignIn({ email, password }: Credentials): Promise<void> {
+    await this.page.getByLabel(/^E-mail$/i).fill(email);
+    await this.page.getByLabel(/^(Password|Passwort)$/).fill(password);
+    await this.page.getByRole('button', { name: /^(Sign in|Anmelden)$/ }).click();
+  }
+
+  /** Signs in and waits for the first complete sync. */
+  async signIn(credentials: Credentials): Promise<void> {
+    await this.submitSignIn(credentials);
+    await this.waitUntilSynced();
+  }
+
+  async waitUntilSynced(): Promise<void> {
+    await expect(this.getByText(/^(Synced|Aktuell)$/).first()).toBeVisible({ timeout: 30_000 });
+  }
+
+  /** Opens a tab of the bottom tab bar. */
+  async openTab(name: string | RegExp): Promise<void> {
+    await this.page.getByRole('tab', { name }).click();
+  }
+
+  /** Like `page.getByText`, without the screens that navigation keeps mounted behind this one. */
+  getByText(text: string | RegExp, options?: { exact?: boolean }) {
+    return this.page
+      .getByText(text, options)
+      .and(this.page.locator(':visible:not([aria-hidden="true"] *)'));
+  }
+
+  async goOffline(): Promise<void> {
+    this.isOffline = true;
+    await this.context.setOffline(true);
+    // Chromium's offline mode leaves open WebSockets connected.
+    await Promise.all([...this.sockets].map((socket) => socket.close()));
+    this.sockets.clear();
+  }
+
+  async goOnline(): Promise<void> {
+    this.isOffline = false;
+    await this.context.setOffline(false);
+  }
+
+  /** Jumps forward as if the phone had slept: each timer that became due fires once. */
+  async advanceClock(minutes: number): Promise<void> {
+    await this.context.clock.fastForward(minutes * 60_000);
+  }
+
+  /** Sets the time of day and fires no timer. */
+  async setClock(time: Date): Promise<void> {
+    await this.context.clock.setSystemTime(time);
+  }
+
+  private async handleSocket(socket: WebSocketRoute): Promise<void> {
+    if (this.isOffline) return socket.close();
+    this.sockets.add(socket).add(socket.connectToServer());
+  }
+}
