@@ -82,7 +82,11 @@ def create_api() -> FastAPI:
         GZipMiddleware,
         minimum_size=MIN_GZIP_BYTES,
         compresslevel=1,
-        exclude_content_types=(*DEFAULT_EXCLUDED_CONTENT_TYPES, "application/pdf"),
+        exclude_content_types=(
+            *DEFAULT_EXCLUDED_CONTENT_TYPES,
+            "application/pdf",
+            "application/octet-stream",
+        ),
     )
     for router in ROUTERS:
         api.include_router(router)

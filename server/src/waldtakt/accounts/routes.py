@@ -1,9 +1,10 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Request
 from sqlalchemy import select
 
 from waldtakt.accounts import schemas, service, sessions
 from waldtakt.accounts.dependencies import AuthenticatedUser
 from waldtakt.accounts.models import Machine, User
+from waldtakt.accounts.rate_limits import limit_sign_in
 from waldtakt.schemas import EmptyResponse
 from waldtakt.transactions import RequestSession
 
@@ -11,8 +12,11 @@ router = APIRouter(tags=["accounts"])
 
 
 @router.post("/auth/login")
-async def sign_in(session: RequestSession, body: schemas.LoginRequest) -> schemas.LoginResponse:
-    user = await service.verify_credentials(session, body.email, body.password)
+async def sign_in(
+    request: Request, session: RequestSession, body: schemas.LoginRequest
+) -> schemas.LoginResponse:
+    async with limit_sign_in(request, body.email):
+        user = await service.verify_credentials(session, body.email, body.password)
     tokens = sessions.start_session(session, user.id)
     return schemas.LoginResponse(
         access_token=tokens.access_token,
@@ -51,7 +55,9 @@ async def update_profile(
 async def list_colleagues(
     session: RequestSession, user: AuthenticatedUser
 ) -> list[schemas.Colleague]:
-    colleagues = await session.scalars(service.select_colleagues(user).order_by(User.display_name))
+    colleagues = await session.scalars(
+        service.select_colleagues(user.id).order_by(User.display_name)
+    )
     return [schemas.Colleague.model_validate(colleague) for colleague in colleagues]
 
 

@@ -1,4 +1,6 @@
-from sqlalchemy import Select, select, union
+from uuid import UUID
+
+from sqlalchemy import BindParameter, Select, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -63,18 +65,18 @@ async def update_profile(session: AsyncSession, user: User, body: schemas.Profil
     announce_change(session, "me", [user.id])
 
 
-def select_colleagues(user: User) -> Select[User]:
-    """Select the other people who share a team or a current order with `user`."""
+def select_colleagues(user_id: UUID | BindParameter[UUID]) -> Select[User]:
+    """Select the other people who share a team or a current order with `user_id`."""
     own_assignment = aliased(Assignment)
-    team_member = aliased(User)
+    user, team_member = aliased(User), aliased(User)
     colleague_ids = union(
-        select(team_member.id).where(team_member.team_id == user.team_id),
+        select(team_member.id).where(team_member.team_id == user.team_id, user.id == user_id),
         select(Assignment.user_id)
         .join(own_assignment, own_assignment.order_id == Assignment.order_id)
         .where(
-            own_assignment.user_id == user.id,
+            own_assignment.user_id == user_id,
             own_assignment.ended_at.is_(None),
             Assignment.ended_at.is_(None),
         ),
     )
-    return select(User).where(User.id.in_(colleague_ids), User.id != user.id)
+    return select(User).where(User.id.in_(colleague_ids), User.id != user_id)

@@ -1,0 +1,61 @@
+"""Versions are digests of the data itself, so no writer has to remember to advance one."""
+
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Label, Select, Text, bindparam, cast, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from waldtakt.accounts.models import Machine, Team, User
+from waldtakt.accounts.service import select_colleagues
+from waldtakt.chat.conversations import CONVERSATION_STATES
+from waldtakt.config import get_settings
+from waldtakt.maps.models import RescuePoint, TileSet
+from waldtakt.sync.schemas import SyncVersions
+from waldtakt.timesheets.models import TimeEntryChange
+
+COLLEAGUE_COLUMNS = (User.id, User.display_name, User.role, User.phone, User.team_id, User.active)
+
+
+def build_digest(resource: str, query: Select[*tuple[Any, ...]]) -> Label[str]:
+    """Sum a 64-bit hash of each row of `query`; a sum does not depend on the order of rows."""
+    rows = query.subquery()
+    row_hash = func.hashtextextended(cast(rows.table_valued(), Text), 0)
+    digest = select(cast(func.coalesce(func.sum(row_hash), 0), Text)).select_from(rows)
+    return digest.scalar_subquery().label(resource)
+
+
+VERSIONS_QUERY = select(
+    build_digest(
+        "me",
+        select(
+            *COLLEAGUE_COLUMNS,
+            User.email,
+            User.emergency_contact,
+            User.language,
+            User.daily_target_min,
+            User.personnel_number,
+            Team.name,
+            cast(bindparam("time_zone"), Text),
+        )
+        .join(Team)
+        .where(User.id == bindparam("user_id")),
+    ),
+    build_digest(
+        "colleagues", select_colleagues(bindparam("user_id")).with_only_columns(*COLLEAGUE_COLUMNS)
+    ),
+    build_digest("machines", select(Machine)),
+    build_digest(
+        "time_entries",
+        select(func.max(TimeEntryChange.id)).where(TimeEntryChange.user_id == bindparam("user_id")),
+    ),
+    build_digest("conversations", CONVERSATION_STATES),
+    build_digest("maps", select(func.max(RescuePoint.id), select(TileSet.id).scalar_subquery())),
+)
+
+
+async def get_versions(session: AsyncSession, user_id: UUID) -> SyncVersions:
+    result = await session.execute(
+        VERSIONS_QUERY, {"user_id": user_id, "time_zone": get_settings().time_zone.key}
+    )
+    return SyncVersions.model_validate(result.one())
