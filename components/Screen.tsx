@@ -8,6 +8,7 @@ import ButtonRow from '@/components/ButtonRow';
 import ScreenHeader from '@/components/ScreenHeader';
 import SyncBadge from '@/components/SyncBadge';
 import { spacing } from '@/constants/theme';
+import { useSession } from '@/hooks/useSession';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { createStyles, useTheme } from '@/hooks/useTheme';
 
@@ -27,6 +28,7 @@ type Props = {
 export default function Screen({ title, children, top, footer, scroll = true, onRefresh }: Props) {
   const { colors } = useTheme();
   const styles = useStyles();
+  const { isSignedIn } = useSession();
   const insets = useSafeAreaInsets();
   const tabBarHeight = useContext(BottomTabBarHeightContext);
   const [footerHeight, setFooterHeight] = useState(0);
@@ -37,7 +39,7 @@ export default function Screen({ title, children, top, footer, scroll = true, on
 
   return (
     <View style={styles.screen}>
-      <ScreenHeader title={title} hasBackButton={!isTab} trailing={<SyncBadge />} />
+      <ScreenHeader title={title} hasBackButton={!isTab} trailing={isSignedIn && <SyncBadge />} />
       {top}
       {scroll ? (
         <KeyboardAwareScrollView

@@ -1,11 +1,19 @@
 import { useSuspenseQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
 
 import { getCurrentUserQuery } from '@/services/queries/accounts';
 import type { CurrentUser } from '@/types/models';
 
+import { useUnsentItems } from './useOutbox';
 import { useUserServices } from './useServices';
 
-/** Never suspends, because the cache holds the user from sign-in on. */
+/** Includes unsent profile changes. Never suspends: the cache holds the user from sign-in on. */
 export function useCurrentUser(): CurrentUser {
-  return useSuspenseQuery(getCurrentUserQuery(useUserServices())).data;
+  const { data: cachedUser } = useSuspenseQuery(getCurrentUserQuery(useUserServices()));
+  const items = useUnsentItems(['profile.update']);
+
+  return useMemo(
+    () => items.reduce((user, { payload }) => ({ ...user, ...payload }), cachedUser),
+    [cachedUser, items],
+  );
 }

@@ -26,7 +26,7 @@ export default {
   notLoadedHint: 'Das ist noch nicht auf deinem Handy. Es wird geladen, sobald du Empfang hast.',
   crashTitle: 'Etwas ist schiefgelaufen',
   crashHint: 'Deine gespeicherten Zeiten und Einträge sind sicher auf diesem Handy.',
-  crashAction: 'Zurück zum Start',
+  crashAction: 'Neu laden',
   roles: { worker: 'Mitarbeiter', lead: 'Vorarbeiter' },
   tabs: {
     dashboard: 'Heute',

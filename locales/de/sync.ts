@@ -3,7 +3,7 @@ import type en from '@/locales/en/sync';
 export default {
   title: 'Abgleich',
   badge: {
-    synced: 'Aktuell',
+    synced: 'Synchron',
     pending: 'Wartend {{count}}',
     offline_zero: 'Offline',
     offline_one: 'Offline · {{count}}',
@@ -40,6 +40,8 @@ export default {
     'Der Eintrag wird von diesem Handy gelöscht und erreicht das Büro nicht. Diese Einträge hängen davon ab und werden auch gelöscht:',
   otherUsers_one: '{{count}} nicht gesendeter Eintrag eines anderen Kontos ist auf diesem Handy',
   otherUsers_other: '{{count}} nicht gesendete Einträge eines anderen Kontos sind auf diesem Handy',
+  signedOutUsers_one: '{{count}} nicht gesendeter Eintrag ist auf diesem Handy gespeichert',
+  signedOutUsers_other: '{{count}} nicht gesendete Einträge sind auf diesem Handy gespeichert',
   otherUsersHint:
-    'Gesendet wird, sobald sich diese Person wieder anmeldet. Ein deaktiviertes Konto muss das Büro zuerst wieder aktivieren.',
+    'Gesendet wird nach der nächsten Anmeldung mit demselben Konto. Ein deaktiviertes Konto muss das Büro zuerst wieder aktivieren.',
 } satisfies typeof en;

@@ -1,1 +1,20 @@
-export default {};
+export default {
+  tagline: 'Orders, hours and crew chat',
+  email: 'E-mail',
+  emailPlaceholder: 'name@example.org',
+  emailInvalid: 'Enter your e-mail address',
+  password: 'Password',
+  passwordRequired: 'Enter your password',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
+  signIn: 'Sign in',
+  serverUnreachable: 'The server cannot be reached. Signing in needs signal, so please try again.',
+  forgotPassword: 'Forgot password',
+  accountHint: 'Your office creates your account.',
+  resetIntro: 'We send you an e-mail with a link to choose a new password. This needs signal.',
+  sendLink: 'Send link',
+  resetSentTitle: 'Check your inbox',
+  resetSentHint:
+    'If there is an account for {{email}}, a link is on its way. It is valid for one hour. No e-mail? Look in your spam folder or ask your office.',
+  backToSignIn: 'Back to sign-in',
+};

@@ -24,7 +24,7 @@ export default {
   notLoadedHint: 'This is not on your phone yet. It loads as soon as you have signal.',
   crashTitle: 'Something went wrong',
   crashHint: 'Your saved hours and entries are safe on this phone.',
-  crashAction: 'Back to the start',
+  crashAction: 'Reload',
   roles: { worker: 'Field worker', lead: 'Crew lead' },
   tabs: {
     dashboard: 'Today',

@@ -38,6 +38,8 @@ export default {
     'It is deleted from this phone and never reaches the office. These entries depend on it and are deleted too:',
   otherUsers_one: '{{count}} unsent entry of another account is on this phone',
   otherUsers_other: '{{count}} unsent entries of another account are on this phone',
+  signedOutUsers_one: '{{count}} unsent entry is saved on this phone',
+  signedOutUsers_other: '{{count}} unsent entries are saved on this phone',
   otherUsersHint:
-    'Sending continues when that person signs in again. A deactivated account must first be reactivated by the office.',
+    'Sending continues when the author signs in again. A deactivated account must first be reactivated by the office.',
 };

@@ -2,6 +2,7 @@ import type { AxiosInstance } from 'axios';
 
 import type { Schemas } from '@/types/models';
 
+import type { ApiClient } from './client';
 import { sendRequest } from './request';
 
 export function requestLogin(
@@ -17,4 +18,11 @@ export function requestLogout(http: AxiosInstance, refreshToken: string): Promis
 
 export function requestPasswordReset(http: AxiosInstance, email: string): Promise<unknown> {
   return sendRequest(http, { method: 'post', url: '/auth/reset', data: { email } });
+}
+
+export function requestPasswordChange(
+  api: ApiClient,
+  data: Schemas['PasswordChange'],
+): Promise<unknown> {
+  return api.post('/auth/password', data);
 }

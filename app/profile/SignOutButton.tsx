@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+
+import Button from '@/components/Button';
+import { useConfirm } from '@/hooks/useConfirm';
+import { useSession } from '@/hooks/useSession';
+import { useSyncStatus } from '@/hooks/useSync';
+import { useToast } from '@/hooks/useToast';
+
+export default function SignOutButton() {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const { showError } = useToast();
+  const { signOut } = useSession();
+  const { unsentCount } = useSyncStatus();
+
+  async function handleSignOut() {
+    const isConfirmed = await confirm({
+      title: t('profile.signOutTitle'),
+      details: [
+        ...(unsentCount > 0 ? [t('profile.signOutUnsent', { count: unsentCount })] : []),
+        t('profile.signOutNeedsSignal'),
+      ],
+      confirmLabel: t('profile.signOut'),
+      destructive: true,
+    });
+    if (isConfirmed) await signOut().catch(showError);
+  }
+
+  return (
+    <Button
+      variant="danger"
+      icon="log-out-outline"
+      label={t('profile.signOut')}
+      onPress={handleSignOut}
+    />
+  );
+}

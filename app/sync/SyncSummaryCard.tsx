@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import Card from '@/components/Card';
+import IconCircle from '@/components/IconCircle';
+import { SYNC_STATE_APPEARANCES } from '@/components/SyncBadge';
+import Text from '@/components/Text';
+import { spacing } from '@/constants/theme';
+import { getSyncState } from '@/domain/syncState';
+import { useFormat } from '@/hooks/useFormat';
+import { useLastSync, useSyncStatus } from '@/hooks/useSync';
+
+export default function SyncSummaryCard() {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormat();
+  const { lastSyncedAt } = useLastSync();
+  const state = getSyncState(useSyncStatus());
+
+  return (
+    <Card style={styles.card}>
+      <IconCircle size={64} {...SYNC_STATE_APPEARANCES[state]} />
+      <Text role="heading" variant="heading" align="center">
+        {t(`sync.summary.${state}.title`)}
+      </Text>
+      <View>
+        <Text variant="small" color="textSecondary" align="center">
+          {t(`sync.summary.${state}.hint`)}
+        </Text>
+        <Text variant="small" color="textSecondary" align="center">
+          {lastSyncedAt
+            ? t('sync.lastSynced', { time: formatDateTime(lastSyncedAt) })
+            : t('sync.neverSynced')}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { alignItems: 'center', paddingVertical: spacing.xl } });
