@@ -1,1 +1,13 @@
-export type OrderRoutes = {};
+import type { OrderReference } from '../outbox/orders';
+import type { Photo } from '../photos';
+
+export type OrderTab = 'overview' | 'documents' | 'map' | 'progress';
+
+export type OrderRoutes = {
+  OrderDetail: { orderId: string; tab?: OrderTab };
+  NewOrder: undefined;
+  EditOrder: { orderId: string };
+  /** With `refusedItemId`, the form repairs that outbox item. */
+  AddProgress: OrderReference & { refusedItemId?: string };
+  PhotoViewer: { photos: Photo[]; orderId: string | null; initialIndex: number };
+};

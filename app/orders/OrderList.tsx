@@ -1,0 +1,96 @@
+import { FlashList } from '@shopify/flash-list';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import EmptyState from '@/components/EmptyState';
+import { FLOATING_BUTTON_INSET } from '@/components/FloatingButton';
+import { spacing } from '@/constants/theme';
+import { createOrderSearch } from '@/domain/orderSearch';
+import { useRefresh } from '@/hooks/useSync';
+import type { LocalOrder, OrderStatus } from '@/types/orders';
+
+import OrderCard from './OrderCard';
+import OrderFilters from './OrderFilters';
+
+type Props = { orders: LocalOrder[]; isLead: boolean };
+
+function renderOrder({ item }: { item: LocalOrder }) {
+  return (
+    <View style={styles.item}>
+      <OrderCard order={item} />
+    </View>
+  );
+}
+
+export default function OrderList({ orders, isLead }: Props) {
+  const { t } = useTranslation();
+  const { isRefreshing, refresh } = useRefresh();
+  const [searchText, setSearchText] = useState('');
+  const [status, setStatus] = useState<OrderStatus | null>(null);
+
+  const deferredSearchText = useDeferredValue(searchText);
+  const searchOrders = useMemo(() => createOrderSearch(orders), [orders]);
+  const matches = useMemo(
+    () => searchOrders(deferredSearchText),
+    [deferredSearchText, searchOrders],
+  );
+  const visibleOrders = useMemo(
+    () => (status ? matches.filter((order) => order.status === status) : matches),
+    [matches, status],
+  );
+
+  function handleReset() {
+    setSearchText('');
+    setStatus(null);
+  }
+
+  const hasOrders = orders.length > 0;
+  const emptyState = hasOrders ? (
+    <EmptyState
+      icon="search-outline"
+      title={t('orders.noMatchTitle')}
+      hint={t('orders.noMatchHint')}
+      action={{ label: t('orders.showAll'), onPress: handleReset }}
+    />
+  ) : (
+    <EmptyState
+      icon="clipboard-outline"
+      title={t('orders.emptyTitle')}
+      hint={t(isLead ? 'orders.emptyHintLead' : 'orders.emptyHint')}
+      action={{ label: t('orders.refresh'), icon: 'refresh', onPress: refresh }}
+    />
+  );
+
+  return (
+    <FlashList
+      data={visibleOrders}
+      keyExtractor={(order) => order.id}
+      renderItem={renderOrder}
+      ListHeaderComponent={
+        hasOrders ? (
+          <OrderFilters
+            matches={matches}
+            searchText={searchText}
+            status={status}
+            onSearchTextChange={setSearchText}
+            onStatusChange={setStatus}
+          />
+        ) : null
+      }
+      ListEmptyComponent={emptyState}
+      // By default the list follows its first visible row, which scrolls the filters out of view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshing={isRefreshing}
+      onRefresh={refresh}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{
+        padding: spacing.lg,
+        paddingBottom: isLead ? FLOATING_BUTTON_INSET : spacing.xs,
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ item: { paddingBottom: spacing.md } });

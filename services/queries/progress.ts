@@ -1,0 +1,34 @@
+import { queryOptions } from '@tanstack/react-query';
+
+import { withProgressTotals } from '@/domain/progressPct';
+import type { UserContext } from '@/services/context';
+import type { ProgressEntry } from '@/types/orders';
+
+import { ORDER_KEY_PREFIX } from './orderList';
+import { cacheOrderStart, updateCachedOrder } from './orderUpdates';
+
+export function getProgressQuery({ api }: UserContext, orderId: string) {
+  return queryOptions({
+    queryKey: [ORDER_KEY_PREFIX, orderId, 'progress'],
+    queryFn: () => api.get<ProgressEntry[]>(`/orders/${orderId}/progress`),
+  });
+}
+
+/** Writes an entry from a server response to the cache, with its effect on the cached order. */
+export async function cacheProgressEntry(
+  context: UserContext,
+  entry: ProgressEntry,
+): Promise<void> {
+  const { cache } = context;
+  const { queryKey } = getProgressQuery(context, entry.orderId);
+  // A list that was never loaded stays so: one entry must not pass as the whole timeline.
+  await cache.write(
+    queryKey,
+    (entries) => entries && [entry, ...entries.filter((other) => other.id !== entry.id)],
+  );
+
+  await cacheOrderStart(context, entry.orderId);
+  const entries = cache.queryClient.getQueryData(queryKey);
+  if (!entries) return;
+  await updateCachedOrder(context, entry.orderId, (order) => withProgressTotals(order, entries));
+}
