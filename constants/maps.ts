@@ -19,3 +19,8 @@ export const MAP_COLORS = {
 } as const;
 
 export const BOUNDARY_STROKE_WIDTH = 3;
+
+export const MAX_FIX_AGE_MS = 120_000;
+/** A less accurate fix, such as the first one from a cell tower, is no use as a meeting point. */
+export const MAX_MEETING_POINT_ACCURACY_M = 50;
+export const EMERGENCY_NUMBER = '112';

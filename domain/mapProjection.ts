@@ -4,6 +4,7 @@ import { DETAIL_ZOOM, MAX_ZOOM, MIN_ZOOM, TILE_SIZE } from '@/constants/maps';
 import type { Bounds, Coordinates, MapCamera, Point, Size, TileIndex } from '@/types/geometry';
 
 const EQUATOR_LENGTH_M = 40_075_017;
+const MAX_OVERZOOM_LEVELS = 4;
 
 /** Web Mercator onto the unit square, with the origin in the north-west as in XYZ tiles. */
 export const unitMercator = geoMercator()
@@ -110,4 +111,29 @@ export function listTiles(bounds: Bounds, z: number): TileIndex[] {
 
 export function getTileKey({ z, x, y }: TileIndex): string {
   return `${z}/${x}/${y}`;
+}
+
+function findAvailableAncestor(
+  { z, x, y }: TileIndex,
+  isAvailable: (tile: TileIndex) => boolean,
+): TileIndex | undefined {
+  return Array.from({ length: Math.min(z, MAX_OVERZOOM_LEVELS) + 1 }, (_, levels) => ({
+    z: z - levels,
+    x: x >> levels,
+    y: y >> levels,
+  })).find(isAvailable);
+}
+
+/** Returns the tiles to draw, bottom first. A lower zoom level stands in for each missing tile. */
+export function selectVisibleTiles(
+  camera: MapCamera,
+  size: Size,
+  isAvailable: (tile: TileIndex) => boolean,
+): TileIndex[] {
+  const tilesByKey = new Map(
+    listTiles(getViewportBounds(camera, size), Math.round(camera.zoom))
+      .flatMap((tile) => findAvailableAncestor(tile, isAvailable) ?? [])
+      .map((tile) => [getTileKey(tile), tile]),
+  );
+  return [...tilesByKey.values()].sort((a, b) => a.z - b.z);
 }

@@ -1,1 +1,30 @@
-export default {};
+export default {
+  emptyTitle: 'No documents',
+  emptyHint: 'Felling plans, maps and contracts from the office appear here.',
+  checkAgain: 'Check again',
+  savedSummary: '{{savedCount}} of {{totalCount}} available offline',
+  status: {
+    saved: 'Available offline',
+    downloading: 'Downloading · {{percent}} %',
+    waitingForWifi: 'Waits for Wi-Fi or a tap',
+    notSaved: 'Not downloaded',
+    failed: 'Download failed',
+    onlineOnly: 'Online only',
+  },
+  download: 'Download',
+  downloadedSize: '{{percent}} % of {{size}}',
+  notSavedHint: 'This document is not on your phone yet. It opens as soon as you have signal.',
+  onlineOnlyHint: 'Documents over 50 MB open only online.',
+  failedHint: 'Check your signal and the free storage on your phone.',
+  openElsewhere: 'Open in another app',
+  openElsewhereHint: 'This type of file opens in another app on your phone.',
+  shareFailed: 'The document could not be handed to another app',
+  pdfErrors: {
+    password: 'This PDF is protected by a password',
+    unreadable: 'This PDF cannot be shown',
+  },
+  pdfErrorHint: 'Another app may be able to open it.',
+  page: 'Page {{pageNumber}} of {{pageCount}}',
+  previousPage: 'Previous page',
+  nextPage: 'Next page',
+};

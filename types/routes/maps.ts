@@ -1,1 +1,3 @@
-export type MapRoutes = {};
+import type { Schemas } from '@/types/models';
+
+export type MapRoutes = { Document: { document: Schemas['Document'] } };
