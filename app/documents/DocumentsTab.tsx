@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
+
+import EmptyState from '@/components/EmptyState';
+import ListCard from '@/components/ListCard';
+import QueryState from '@/components/QueryState';
+import SectionTitle from '@/components/SectionTitle';
+import { spacing } from '@/constants/theme';
+import { useSavedDocumentCount } from '@/hooks/useDocumentFile';
+import { useDocuments } from '@/hooks/useOrderFiles';
+import { useRefresh } from '@/hooks/useSync';
+import { useTheme } from '@/hooks/useTheme';
+import type { Order } from '@/types/models';
+
+import DocumentRow from './DocumentRow';
+
+type Props = { order: Pick<Order, 'id' | 'status'> };
+
+export default function DocumentsTab({ order }: Props) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  const { query, documents } = useDocuments(order.id);
+  const savedCount = useSavedDocumentCount(documents ?? []);
+  const { isRefreshing, refresh } = useRefresh();
+
+  if (!documents) return <QueryState query={query} style={styles.content} />;
+
+  return (
+    <ScrollView
+      contentContainerStyle={styles.content}
+      refreshControl={
+        <RefreshControl
+          refreshing={isRefreshing}
+          onRefresh={refresh}
+          tintColor={colors.accent}
+          colors={[colors.accent]}
+        />
+      }
+    >
+      {documents.length === 0 ? (
+        <EmptyState
+          icon="documents-outline"
+          title={t('documents.emptyTitle')}
+          hint={t('documents.emptyHint')}
+          action={{ label: t('documents.checkAgain'), icon: 'refresh', onPress: refresh }}
+        />
+      ) : (
+        <>
+          <SectionTitle
+            title={t('documents.savedSummary', { savedCount, totalCount: documents.length })}
+          />
+          <ListCard>
+            {documents.map((document) => (
+              <DocumentRow
+                key={document.id}
+                document={document}
+                isOrderDone={order.status === 'done'}
+                onPress={() => navigation.navigate('Document', { document })}
+              />
+            ))}
+          </ListCard>
+        </>
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
+});
