@@ -21,9 +21,15 @@ export default function Field({ label, hint, error, children, style }: Props) {
       {!!label && <Text variant="label">{label}</Text>}
       {children}
       {error ? (
-        <View accessible role="alert" aria-live="polite" style={styles.error}>
+        <View style={styles.error}>
           <Icon name="alert-circle" size={18} color="error" />
-          <Text variant="label" color="error" style={styles.errorText}>
+          <Text
+            role="alert"
+            aria-live="polite"
+            variant="label"
+            color="error"
+            style={styles.errorText}
+          >
             {error}
           </Text>
         </View>
