@@ -29,24 +29,21 @@ const PERMISSION_TEXTS = {
 };
 
 export default function createConfig(): ExpoConfig {
-  const {
-    APP_VARIANT = 'development',
-    EXPO_PUBLIC_API_URL,
-    GOOGLE_MAPS_API_KEY,
-    NODE_ENV,
-  } = process.env;
-  const variant = VARIANTS[APP_VARIANT];
+  const variantName = process.env.APP_VARIANT ?? 'development';
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
+  const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
+  const variant = VARIANTS[variantName];
   if (!variant) {
     throw new Error(
-      `APP_VARIANT must be one of ${Object.keys(VARIANTS).join(', ')}; got "${APP_VARIANT}".`,
+      `APP_VARIANT must be one of ${Object.keys(VARIANTS).join(', ')}; got "${variantName}".`,
     );
   }
 
   // Expo sets NODE_ENV to production whenever it bundles for release, whatever the variant.
-  const isRelease = APP_VARIANT !== 'development' || NODE_ENV === 'production';
-  if (isRelease && !EXPO_PUBLIC_API_URL?.startsWith('https://')) {
+  const isRelease = variantName !== 'development' || process.env.NODE_ENV === 'production';
+  if (isRelease && !apiUrl.startsWith('https://')) {
     throw new Error(
-      `EXPO_PUBLIC_API_URL must start with https:// in a release build; got "${EXPO_PUBLIC_API_URL ?? ''}".`,
+      `EXPO_PUBLIC_API_URL must start with https:// in a release build; got "${apiUrl}".`,
     );
   }
 
@@ -60,7 +57,7 @@ export default function createConfig(): ExpoConfig {
     icon: './assets/icon.png',
     primaryColor: BRAND_COLOR,
     locales: { en: { ios: PERMISSION_TEXTS.en }, de: { ios: PERMISSION_TEXTS.de } },
-    extra: { hasGoogleMapsKey: Boolean(GOOGLE_MAPS_API_KEY) },
+    extra: { hasGoogleMapsKey: Boolean(googleMapsApiKey) },
     ios: {
       bundleIdentifier: variant.identifier,
       config: { usesNonExemptEncryption: false },
@@ -115,7 +112,7 @@ export default function createConfig(): ExpoConfig {
         'expo-splash-screen',
         { image: './assets/splash.png', imageWidth: 180, backgroundColor: BRAND_COLOR },
       ],
-      ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY }],
+      ['react-native-maps', { androidGoogleMapsApiKey: googleMapsApiKey }],
       ['./plugins/withAsyncStorageSize', { sizeMb: 200 }],
       './plugins/withBundledFiles',
     ],

@@ -4,6 +4,7 @@ export type ButtonVariant =
   | 'primary'
   | 'secondary'
   | 'danger'
+  | 'emergency'
   | 'text'
   | 'surface'
   | 'media'
@@ -17,6 +18,7 @@ export const buttonColors: Record<
   primary: { foreground: 'onPrimary', background: 'primary' },
   secondary: { foreground: 'primary', background: 'primaryTint' },
   danger: { foreground: 'error', background: 'errorTint' },
+  emergency: { foreground: 'onPrimary', background: 'error' },
   text: { foreground: 'primary' },
   surface: { foreground: 'text', background: 'surface' },
   media: { foreground: 'onMedia', background: 'mediaControl' },

@@ -27,6 +27,7 @@ const textPairs = [
   ...pairWithPageColors(['textSecondary', ...tones.map((tone) => tone.foreground)]),
   ...tones.map((tone) => [tone.foreground, tone.background]),
   ['onPrimary', 'primary'],
+  ['onPrimary', 'error'],
   ['onTimerCard', 'timerCard'],
   ['onTimerCard', 'timerCardButton'],
   ['onMedia', 'mediaBackground'],
