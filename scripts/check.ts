@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import { getNodeTool, getPythonTool, rootDirectory, serverDirectory } from './lib/paths';
 import { requireServerPackages } from './lib/prerequisites';
-import { getCommandOutput } from './lib/processes';
+import { getCommandOutput, runCommand } from './lib/processes';
 import { runScript } from './lib/runScript';
 import { createServerCommand, migrateDatabase } from './lib/server';
 import { createTemporaryInstallation, removeInstallation } from './lib/temporaryInstallation';
@@ -41,6 +41,16 @@ async function checkApiTypes(): Promise<void> {
   await requireCurrentFile('types/api.d.ts', types);
 }
 
+async function checkUnusedPythonCode(): Promise<void> {
+  const command = { executable: getPythonTool('vulture'), args: [], directory: serverDirectory };
+  const { stdout, stderr } = await runCommand(command);
+  // Pydantic and SQLAlchemy read fields by reflection, and Ruff finds unused local variables.
+  const findings = (stdout + stderr)
+    .split('\n')
+    .filter((line) => line && !/unused (variable|attribute)/.test(line));
+  if (findings.length > 0) throw new Error(findings.join('\n'));
+}
+
 async function checkMigrations(): Promise<void> {
   const installation = await createTemporaryInstallation();
   try {
@@ -62,8 +72,8 @@ const checks: Record<string, () => Promise<unknown>> = {
   'ruff-format': () => runPythonTool('ruff', 'format', '--check', ...RUFF_ARGS),
   ruff: () => runPythonTool('ruff', 'check', ...RUFF_ARGS),
   mypy: () => runPythonTool('mypy'),
-  vulture: () => runPythonTool('vulture'),
-  deptry: () => runPythonTool('deptry', 'src'),
+  vulture: checkUnusedPythonCode,
+  deptry: () => runPythonTool('deptry', '--no-ansi', 'src'),
   migrations: checkMigrations,
   openapi: checkOpenApiFile,
   'api-types': checkApiTypes,

@@ -71,7 +71,10 @@ async function startServer(installation: Installation, shouldReset: boolean): Pr
   await migrateDatabase(installation);
 
   // A phone reaches the API over the local network.
-  const api = startService('api', createApiCommand(installation, { host: '0.0.0.0' }));
+  const api = startService(
+    'api',
+    createApiCommand(installation, { host: '0.0.0.0', hasAccessLog: false }),
+  );
   startService('worker', createWorkerCommand(installation));
   startService('beat', createBeatCommand(installation));
   startService('mail', createMailSinkCommand(installation));

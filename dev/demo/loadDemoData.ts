@@ -23,7 +23,7 @@ async function generateFiles(outputDirectory: string): Promise<void> {
   });
 }
 
-/** Fills an empty, running installation through its public interfaces, with dates up to `now`. */
+/** Fills an empty, running installation through its public interfaces, with dates up to `now`, which is today. */
 export async function loadDemoData(
   installation: Installation,
   erpKey: string,
@@ -54,7 +54,8 @@ export async function loadDemoData(
     ),
     loadHours(context),
     loadProgress(context),
-    loadChats(context),
+    // The server replaces a message's time when it is in the future.
+    loadChats({ ...context, now: new Date() }),
   ]);
   await setFinalStatuses(context);
   // A phone's sync reads the orders, which sets the last sync time that the review shows.

@@ -1,6 +1,5 @@
 import { randomBytes } from 'node:crypto';
 
-import { addDays } from '@/domain/calendar';
 import { createApiClient, createFileForm, type Schemas, signIn } from '@/scripts/lib/apiClient';
 import { getToday } from '@/scripts/lib/companyTime';
 
@@ -8,7 +7,7 @@ import type { TestEnvironment } from './testEnvironment';
 
 export type Office = Awaited<ReturnType<typeof createOffice>>;
 export type TestUser = Schemas['ErpUser'] & { password: string };
-type OrderFields = Partial<Schemas['ErpOrderUpsert']> & { assignees?: TestUser[] };
+type OrderFields = Partial<Schemas['ErpOrderInput']> & { assignees?: TestUser[] };
 
 const PASSWORD = 'Rueckegasse-12';
 
@@ -30,7 +29,7 @@ export async function createOffice({ apiUrl, erpKey }: TestEnvironment) {
   });
 
   /** Creates an English-speaking worker in the test's team. */
-  async function createUser(fields: Partial<Schemas['ErpUserUpsert']> = {}): Promise<TestUser> {
+  async function createUser(fields: Partial<Schemas['ErpUserInput']> = {}): Promise<TestUser> {
     const key = createUniqueKey();
     const user = await upsertRecord<Schemas['ErpUser']>('/erp/users', {
       personnelNumber: key,
@@ -45,12 +44,12 @@ export async function createOffice({ apiUrl, erpKey }: TestEnvironment) {
     return { ...user, password: fields.password ?? PASSWORD };
   }
 
-  function updateUser({ personnelNumber }: TestUser, fields: Partial<Schemas['ErpUserUpsert']>) {
+  function updateUser({ personnelNumber }: TestUser, fields: Partial<Schemas['ErpUserInput']>) {
     return upsertRecord<Schemas['ErpUser']>('/erp/users', { personnelNumber, ...fields });
   }
 
   /** Machines belong to the whole company, so the lists in the app show those of other tests too. */
-  function createMachine(fields: Partial<Schemas['ErpMachineUpsert']> = {}) {
+  function createMachine(fields: Partial<Schemas['ErpMachineInput']> = {}) {
     return upsertRecord<Schemas['Machine']>('/erp/machines', {
       name: `Harvester ${createUniqueKey()}`,
       kind: 'Harvester',
@@ -77,8 +76,13 @@ export async function createOffice({ apiUrl, erpKey }: TestEnvironment) {
     return updateOrder({ number: `T-${createUniqueKey()}` }, { ...defaults, ...fields });
   }
 
-  async function listRecords<Record>(path: string): Promise<Record[]> {
-    return (await erp.get<{ records: Record[] }>(path)).records;
+  async function listRecords<Record>(path: string, query = ''): Promise<Record[]> {
+    const page = await erp.get<{ records: Record[]; cursor: string; hasMore: boolean }>(
+      path + query,
+    );
+    if (!page.hasMore) return page.records;
+    const nextQuery = `?since=${encodeURIComponent(page.cursor)}`;
+    return [...page.records, ...(await listRecords<Record>(path, nextQuery))];
   }
 
   async function getOrder(orderId: string) {
@@ -91,10 +95,8 @@ export async function createOffice({ apiUrl, erpKey }: TestEnvironment) {
     return entries.filter((entry) => entry.orderId === orderId);
   }
 
-  /** Returns a user's time entries that start within 100 days of today. */
   async function listTimeEntries(user: TestUser) {
-    const query = `startDate=${addDays(getToday(), -100)}&endDate=${addDays(getToday(), 100)}`;
-    const entries = await erp.get<Schemas['ErpTimeEntry'][]>(`/erp/time-entries?${query}`);
+    const entries = await erp.get<Schemas['ErpTimeEntry'][]>('/erp/time-entries');
     return entries.filter((entry) => entry.personnelNumber === user.personnelNumber);
   }
 

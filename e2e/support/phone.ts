@@ -80,6 +80,14 @@ export class Phone {
     await this.context.setOffline(false);
   }
 
+  /** Delays the requests to matching URLs until the returned function is called. */
+  async holdRequests(url: string | RegExp): Promise<() => void> {
+    let releaseRequests = () => {};
+    const released = new Promise<void>((resolve) => (releaseRequests = resolve));
+    await this.context.route(url, (route) => released.then(() => route.fallback()));
+    return releaseRequests;
+  }
+
   /** Jumps forward as if the phone had slept: each timer that became due fires once. */
   async advanceClock(minutes: number): Promise<void> {
     await this.context.clock.fastForward(minutes * 60_000);

@@ -29,7 +29,7 @@ export type TestEnvironment = {
 
 const logPath = path.join(rootDirectory, 'test-results/server.log');
 
-export function writeServerLog(processName: string, line: string): void {
+function writeServerLog(processName: string, line: string): void {
   mkdirSync(path.dirname(logPath), { recursive: true });
   appendFileSync(logPath, `${processName}: ${line}\n`);
 }
