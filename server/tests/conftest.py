@@ -6,6 +6,7 @@ import psycopg
 import pytest
 from sqlalchemy import event, make_url
 
+from tests.servers import SocketClient, run_server
 from waldtakt.config import get_settings
 from waldtakt.database import Base, get_engine
 from waldtakt.main import create_app
@@ -64,6 +65,28 @@ async def client(app):
     transport = httpx.ASGITransport(app)
     async with httpx.AsyncClient(transport=transport, base_url="http://test") as client:
         yield client
+
+
+@pytest.fixture(scope="session")
+async def server_url(database_url):
+    """A server in another process. It shares PostgreSQL and Redis with `client`."""
+    async with run_server() as url:
+        yield url
+
+
+@pytest.fixture
+async def connect_socket(server_url):
+    sockets = []
+
+    async def connect(token, url=server_url):
+        socket = SocketClient()
+        sockets.append(socket)
+        await socket.connect(url, token)
+        return socket
+
+    yield connect
+    for socket in sockets:
+        await socket.client.disconnect()
 
 
 @pytest.fixture

@@ -34,7 +34,7 @@ async def disconnect_when_unauthorized(socket_id: str, claims: TokenClaims) -> N
             await asyncio.sleep(min(remaining_seconds, SESSION_CHECK_INTERVAL_SECONDS))
             with suppress(*DATABASE_OUTAGE_ERRORS):
                 async with begin_transaction() as session:
-                    await authenticate_socket(session, socket_id)
+                    await authenticate(session, claims)
     # Shielded, because the disconnect handler cancels this task.
     await asyncio.shield(get_socket_server().disconnect(socket_id))
 
