@@ -1,18 +1,20 @@
 import createConfig from './app.config';
 
+const originalEnvironment = { ...process.env };
+
+// Expo's Babel preset keeps a reference to process.env, so the object is changed in place.
 function createConfigWith(variables) {
-  jest.replaceProperty(process, 'env', variables);
+  const defaults = { APP_VARIANT: 'development', EXPO_PUBLIC_API_URL: '' };
+  Object.assign(process.env, originalEnvironment, defaults, variables);
   return createConfig();
 }
-
-afterEach(() => jest.restoreAllMocks());
 
 it.each([{ APP_VARIANT: 'production' }, { APP_VARIANT: 'preview' }, { NODE_ENV: 'production' }])(
   'refuses a cleartext server address with %j',
   (variables) => {
     expect(() =>
       createConfigWith({ ...variables, EXPO_PUBLIC_API_URL: 'http://api.example.org' }),
-    ).toThrow('must start with https://');
+    ).toThrow(/must start with https:.*"http:\/\/api.example.org"/);
   },
 );
 
@@ -24,7 +26,7 @@ it('refuses an unknown variant', () => {
   expect(() => createConfigWith({ APP_VARIANT: 'staging' })).toThrow('APP_VARIANT must be one of');
 });
 
-it('builds the development variant without any variable', () => {
+it('builds the development variant without a server address', () => {
   expect(createConfigWith({}).android.package).toBe('de.waldtakt.app.dev');
 });
 

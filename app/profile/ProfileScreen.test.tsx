@@ -1,14 +1,16 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { buildUser } from '@/dev/testing/factories/accounts';
+import { buildTimer } from '@/dev/testing/factories/time';
 import { fillField, pressButton } from '@/dev/testing/interactions';
 import { createTestPhone } from '@/dev/testing/phone';
 import { renderApp } from '@/dev/testing/renderApp';
 
-async function openProfile({ user = buildUser(), isOffline = false } = {}) {
+async function openProfile({ user = buildUser(), isOffline = false, timer = null } = {}) {
   const phone = createTestPhone({ user });
   phone.server.on('PATCH /me', ({ body }) => ({ ...user, ...body }));
   phone.server.on('GET /health', () => ({ database: 'ok', redis: 'ok' }));
+  phone.server.on('GET /time-entries/running', () => timer);
   await phone.signIn();
   if (isOffline) phone.goOffline();
   await renderApp(phone);
@@ -121,6 +123,14 @@ describe('sign-out', () => {
     await pressButton('Sign out');
 
     expect(screen.getByText(/^1 entry has not been sent/)).toBeOnTheScreen();
+  });
+
+  it('warns of a running timer', async () => {
+    await openProfile({ timer: buildTimer({ start: new Date().toISOString() }) });
+
+    await pressButton('Sign out');
+
+    expect(screen.getByText('Your timer is running and keeps running.')).toBeOnTheScreen();
   });
 
   it('returns to the sign-in screen once confirmed', async () => {

@@ -1,0 +1,96 @@
+import type { Phone } from '../support';
+import { DEMO_USERS, expect, test } from '../support/screenshots';
+
+const pressButton = (phone: Phone, name: string) =>
+  phone.page.getByRole('button', { name }).last().click();
+
+test('sign-in and password reset', async ({ phone, t, capture }) => {
+  await expect(phone.getByText(t('auth.tagline'))).toBeVisible();
+  await capture('sign-in');
+  await phone.submitSignIn(DEMO_USERS.paul);
+  await expect(phone.getByText(t('errors.inactive'))).toBeVisible();
+  await capture('sign-in-inactive');
+  await pressButton(phone, t('auth.forgotPassword'));
+  await capture('forgot-password');
+  await pressButton(phone, t('auth.sendLink'));
+  await expect(phone.getByText(t('auth.resetSentTitle'))).toBeVisible();
+  await capture('forgot-password-sent');
+});
+
+test('dashboard', async ({ phone, capture }) => {
+  await phone.signIn(DEMO_USERS.jonas);
+  await capture('dashboard');
+});
+
+test('dashboard with a returned entry', async ({ phone, capture }) => {
+  await phone.signIn(DEMO_USERS.lena);
+  await capture('dashboard-returned');
+});
+
+test('dashboard without orders', async ({ phone, capture }) => {
+  await phone.signIn(DEMO_USERS.emil);
+  await capture('dashboard-empty');
+});
+
+test('dashboard before the first load', async ({ phone, t, capture }) => {
+  // A handler that never answers leaves the request pending.
+  await phone.page.route(/\/orders$/, () => undefined);
+  await phone.signIn(DEMO_USERS.jonas);
+  await capture('dashboard-loading');
+  await phone.goOffline();
+  await phone.page.unrouteAll();
+  await phone.restart();
+  await expect(phone.getByText(t('common.notLoadedHint'))).toBeVisible();
+  await capture('dashboard-never-loaded');
+});
+
+test('profile', async ({ phone, t, capture }) => {
+  await phone.signIn(DEMO_USERS.jonas);
+  await phone.openTab(t('common.tabs.profile'));
+  await capture('profile');
+  await pressButton(phone, t('profile.diagnostics.subtitle'));
+  await capture('diagnostics');
+  await pressButton(phone, t('common.back'));
+  await pressButton(phone, t('profile.changePassword'));
+  await phone.page.getByLabel(t('profile.newPassword'), { exact: true }).fill('abc123');
+  await pressButton(phone, t('profile.changePassword'));
+  await capture('change-password-errors');
+  await pressButton(phone, t('common.back'));
+  await capture('discard-input');
+  await pressButton(phone, t('common.discard'));
+  await pressButton(phone, t('profile.language'));
+  await capture('language');
+});
+
+test('sync', async ({ phone, t, capture }) => {
+  async function saveEmergencyContact(text: string) {
+    await pressButton(phone, t('profile.emergencyContact'));
+    await phone.page.getByLabel(t('profile.emergencyContactField')).fill(text);
+    await capture('emergency-contact');
+    await pressButton(phone, t('common.save'));
+    await expect(phone.getByText(t('profile.emergencyContactSaved'))).toBeVisible();
+  }
+
+  await phone.signIn(DEMO_USERS.jonas);
+  await pressButton(phone, t('sync.badge.synced'));
+  await capture('sync-synced');
+  await pressButton(phone, t('common.back'));
+  await phone.openTab(t('common.tabs.profile'));
+  // The server refuses NUL characters.
+  await saveEmergencyContact('Eva Becker\0');
+  await saveEmergencyContact('Eva Becker, 0151 0000009');
+  await capture('profile-toast');
+  await phone.advanceClock(1);
+  await phone.openTab(t('common.tabs.dashboard'));
+  await capture('dashboard-refused');
+  await phone.goOffline();
+  await pressButton(phone, t('dashboard.refusedHint'));
+  await capture('sync-offline-refused');
+  await pressButton(phone, t('common.back'));
+  await phone.openTab(t('common.tabs.profile'));
+  await pressButton(phone, t('profile.signOut'));
+  await capture('sign-out');
+  await pressButton(phone, t('profile.signOut'));
+  await expect(phone.getByText(t('sync.otherUsersHint'))).toBeVisible();
+  await capture('sign-in-unsent');
+});
