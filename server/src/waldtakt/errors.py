@@ -1,6 +1,11 @@
 """Error codes and the exception that carries one."""
 
+from collections.abc import Iterator, Mapping
+from contextlib import contextmanager
 from enum import StrEnum, auto
+
+import psycopg
+from sqlalchemy.exc import IntegrityError
 
 from waldtakt.schemas import Schema
 
@@ -90,3 +95,18 @@ class ApiError(Exception):
 
     def build_body(self) -> ErrorResponse:
         return ErrorResponse(code=self.code, detail=self.detail)
+
+
+@contextmanager
+def translate_constraint_violations(
+    error_by_constraint: Mapping[str, tuple[ErrorCode, str]],
+) -> Iterator[None]:
+    """Raise the `ApiError` that belongs to the name of a violated constraint."""
+    try:
+        yield
+    except IntegrityError as error:
+        cause = error.orig
+        name = cause.diag.constraint_name if isinstance(cause, psycopg.Error) else None
+        if name not in error_by_constraint:
+            raise
+        raise ApiError(*error_by_constraint[name]) from error

@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from waldtakt.accounts.models import Role, User
 from waldtakt.config import get_settings
 from waldtakt.database import get_current_time, match_any
-from waldtakt.errors import ApiError, ErrorCode
+from waldtakt.errors import ApiError, ErrorCode, translate_constraint_violations
 from waldtakt.mutations import Mutation, record_mutation
 from waldtakt.orders import schemas
 from waldtakt.orders.edits import OrderEdit, lock_orders, save_order_edits
@@ -18,6 +18,7 @@ from waldtakt.orders.rules import check_status_transition, compute_progress_pct
 from waldtakt.orders.visibility import OrderNotFoundError
 
 FIRST_REV = "1"
+ID_CONFLICT = (ErrorCode.ID_CONFLICT, "id belongs to another order.")
 WORKER_FIELDS = {"status", "progress_pct"}
 
 
@@ -67,7 +68,7 @@ async def create_order(
     """`user` must be locked, so that a replay waits for the request that it repeats."""
     if existing_order := await session.get(Order, body.id):
         if existing_order.created_by != user.id:
-            raise ApiError(ErrorCode.ID_CONFLICT, f"id {body.id} belongs to another order.")
+            raise ApiError(*ID_CONFLICT)
         return build_write_result(existing_order, FIRST_REV)
     if user.role != Role.LEAD:
         raise ApiError(ErrorCode.FORBIDDEN, "Creating an order requires the role 'lead'.")
@@ -75,7 +76,8 @@ async def create_order(
     number = await allocate_order_number(session)
     order = Order(id=body.id, number=number, source=OrderSource.FIELD, created_by=user.id)
     fields = body.model_dump(by_alias=False, exclude={"id", "assignee_ids"})
-    await save_order_edits(session, [OrderEdit(order, fields, set(body.assignee_ids))])
+    with translate_constraint_violations({"pk_orders": ID_CONFLICT}):
+        await save_order_edits(session, [OrderEdit(order, fields, set(body.assignee_ids))])
     return build_write_result(order, FIRST_REV)
 
 

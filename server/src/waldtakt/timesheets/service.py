@@ -4,19 +4,15 @@ Every write holds the lock on its user's row. Without it, concurrent overlapping
 in the exclusion constraint, and a replay could overtake the request that it repeats.
 """
 
-from collections.abc import Iterator
-from contextlib import contextmanager
 from datetime import datetime
 from uuid import UUID
 
-from psycopg.errors import IntegrityError as DriverIntegrityError
 from sqlalchemy import bindparam, exists, insert, select
-from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waldtakt.accounts.models import User
 from waldtakt.database import get_current_time
-from waldtakt.errors import ApiError, ErrorCode
+from waldtakt.errors import ApiError, ErrorCode, translate_constraint_violations
 from waldtakt.mutations import record_mutation
 from waldtakt.orders.models import Order, OrderStatus
 from waldtakt.orders.service import start_order
@@ -32,11 +28,11 @@ from waldtakt.timesheets.models import OVERLAP_CONSTRAINT, RUNNING_TIMER_INDEX, 
 from waldtakt.timesheets.queries import ENTRY_COLUMNS, read_own_entries
 from waldtakt.timesheets.rules import check_editable, check_times, resolve_machine_id
 
-ID_CONFLICT_DETAIL = "id belongs to another time entry."
+ID_CONFLICT = (ErrorCode.ID_CONFLICT, "id belongs to another time entry.")
 ERROR_BY_CONSTRAINT = {
     OVERLAP_CONSTRAINT: (ErrorCode.TIME_ENTRY_OVERLAP, "Overlaps an existing entry"),
     RUNNING_TIMER_INDEX: (ErrorCode.TIMER_ALREADY_RUNNING, "Another timer is running."),
-    "pk_time_entries": (ErrorCode.ID_CONFLICT, ID_CONFLICT_DETAIL),
+    "pk_time_entries": ID_CONFLICT,
     "fk_time_entries_machine_id": (ErrorCode.NOT_FOUND, "machineId was not found."),
 }
 
@@ -53,22 +49,10 @@ CREATION_CHECK_QUERY = select(
 INSERT_STATEMENT = insert(TimeEntry).returning(*ENTRY_COLUMNS).execution_options(dml_strategy="raw")
 
 
-@contextmanager
-def translate_constraint_violations() -> Iterator[None]:
-    try:
-        yield
-    except IntegrityError as error:
-        cause = error.orig
-        name = cause.diag.constraint_name if isinstance(cause, DriverIntegrityError) else None
-        if name not in ERROR_BY_CONSTRAINT:
-            raise
-        raise ApiError(*ERROR_BY_CONSTRAINT[name]) from error
-
-
 async def save_entry(session: AsyncSession, actor: Actor, entry: TimeEntry) -> None:
     entry.changed_by = actor.identifier
     session.add(entry)
-    with translate_constraint_violations():
+    with translate_constraint_violations(ERROR_BY_CONSTRAINT):
         await session.flush()
 
 
@@ -104,14 +88,14 @@ async def create_entry(
             return replayed_entries[0]
         if order is None:
             raise OrderNotFoundError(body.order_id)
-        raise ApiError(ErrorCode.ID_CONFLICT, ID_CONFLICT_DETAIL)
+        raise ApiError(*ID_CONFLICT)
     check_times(body.start, body.end, body.break_min)
     values = dict(body) | {
         "machine_id": resolve_machine_id(body.type, body.machine_id),
         "user_id": user.id,
         "changed_by": Actor.from_user(user).identifier,
     }
-    with translate_constraint_violations():
+    with translate_constraint_violations(ERROR_BY_CONSTRAINT):
         row = (await session.execute(INSERT_STATEMENT, values)).one()
     if order.status == OrderStatus.OPEN:
         await start_order(session, body.order_id)
