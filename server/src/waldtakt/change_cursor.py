@@ -34,6 +34,11 @@ async def read_cursor(session: AsyncSession) -> str:
     return cursor
 
 
+def is_from_later_state(since: str, cursor: str) -> bool:
+    """Detect a cursor that was issued before the database was restored to an earlier state."""
+    return int(since.split(":")[1]) > int(cursor.split(":")[1])
+
+
 def match_changes_since(change_xid: SQLColumnExpression[int], cursor: str) -> ColumnElement[bool]:
     _, first_unassigned_xid, xids_in_progress = cursor.split(":")
     return (change_xid >= int(first_unassigned_xid)) | match_any(

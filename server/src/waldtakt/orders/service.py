@@ -8,7 +8,7 @@ from sqlalchemy import Update, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waldtakt.accounts.models import User
-from waldtakt.change_cursor import match_changes_since, read_cursor
+from waldtakt.change_cursor import is_from_later_state, match_changes_since, read_cursor
 from waldtakt.database import get_current_time, match_any
 from waldtakt.orders import schemas
 from waldtakt.orders.edits import lock_orders, update_progress_pct
@@ -23,7 +23,7 @@ async def read_order_delta(
     cursor = await read_cursor(session)
     query = select(Order).where(Order.id.in_(select_assigned_order_ids(user.id)))
     removed_order_ids: list[UUID] = []
-    if since is not None:
+    if since is not None and not is_from_later_state(since, cursor):
         query = query.where(match_changes_since(Order.change_xid, since))
         removed_order_ids += await session.scalars(
             select_ever_assigned_order_ids(user.id).where(
