@@ -5,7 +5,7 @@ from collections.abc import Collection, Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, select
+from sqlalchemy import ColumnElement, bindparam, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waldtakt.accounts.models import Role, User
@@ -40,11 +40,14 @@ async def change_status(
     session: AsyncSession, actor: Actor, entries: Sequence[TimeEntry], **fields: Any
 ) -> None:
     """Set `fields` on the entries, and notify their authors and the leads of their teams."""
-    for entry in entries:
-        for name, value in fields.items():
-            setattr(entry, name, value)
-        entry.changed_by = actor.identifier
-    await session.flush()
+    statement = (
+        update(TimeEntry)
+        .where(match_any(TimeEntry.id, (entry.id for entry in entries)))
+        .values(changed_by=actor.identifier, **fields)
+        .returning(TimeEntry)
+        .execution_options(populate_existing=True)
+    )
+    entries = (await session.scalars(statement)).all()
     author_ids = {entry.user_id for entry in entries}
     team_ids = select(User.team_id).where(match_any(User.id, author_ids))
     lead_ids = await session.scalars(

@@ -38,20 +38,20 @@ def divide_interval(work: TimeEntry, body: schemas.TimeEntrySplit) -> list[Inter
 
 def build_parts(work: TimeEntry, body: schemas.TimeEntrySplit) -> list[TimeEntry]:
     """Return the entries to which the three intervals belong, starting with `work` itself."""
-    inherited_fields = {
-        "user_id": work.user_id,
-        "status": work.status,
-        "return_comment": work.return_comment,
-    }
     machine_part = TimeEntry(
         id=body.machine_entry_id,
+        user_id=work.user_id,
         order_id=body.order_id,
         type=TimeEntryType.MACHINE,
         machine_id=body.machine_id,
-        **inherited_fields,
     )
     trailing_part = TimeEntry(
-        id=body.trailing_entry_id, order_id=work.order_id, type=work.type, **inherited_fields
+        id=body.trailing_entry_id,
+        user_id=work.user_id,
+        order_id=work.order_id,
+        type=work.type,
+        status=work.status,
+        return_comment=work.return_comment,
     )
     return [work, machine_part, trailing_part]
 
