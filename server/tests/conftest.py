@@ -30,6 +30,8 @@ def database_url(tmp_path_factory):
         JWT_SECRET="test-secret-with-at-least-32-bytes",
         STORAGE_DIRECTORY=str(tmp_path_factory.mktemp("storage")),
         PUBLIC_URL="http://waldtakt.example.org",
+        SMTP_HOST="127.0.0.1",
+        MAIL_FROM="waldtakt@example.org",
         TIME_ZONE="Europe/Berlin",
     )
     get_settings.cache_clear()
