@@ -5,6 +5,7 @@ import {
   listTiles,
   panCamera,
   projectToViewport,
+  selectVisibleTiles,
   unprojectFromViewport,
   zoomCamera,
 } from './mapProjection';
@@ -56,4 +57,23 @@ test('zooming stops at the maximum', () => {
 
 test('a pixel at 60 degrees north covers half the ground that it does at the equator', () => {
   expect(getMetersPerPixel({ center: { lat: 60, lng: 0 }, zoom: 0 })).toBeCloseTo(78_271.5, 0);
+});
+
+test('a complete zoom level is drawn without lower ones', () => {
+  const tiles = selectVisibleTiles(CAMERA, SIZE, () => true);
+
+  expect(tiles).toEqual(listTiles(getViewportBounds(CAMERA, SIZE), 15));
+});
+
+test('a missing tile is covered by its parent, drawn below the others', () => {
+  const [missing] = listTiles(createPointBounds(CAMERA.center), 15);
+  const [parent] = listTiles(createPointBounds(CAMERA.center), 14);
+
+  const tiles = selectVisibleTiles(CAMERA, SIZE, ({ x, y }) => x !== missing.x || y !== missing.y);
+
+  expect(tiles[0]).toEqual(parent);
+});
+
+test('a tile more than four zoom levels below is not enlarged', () => {
+  expect(selectVisibleTiles(CAMERA, SIZE, ({ z }) => z <= 10)).toEqual([]);
 });
