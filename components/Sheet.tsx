@@ -4,9 +4,10 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -20,7 +21,7 @@ type Props = {
   title: string;
   /** Requests closing; the sheet stays until `visible` is false, so the caller can confirm first. */
   onClose: () => void;
-  /** Rendered in a portal, where `useRoute` and the screen's contexts are unavailable. */
+  /** Rendered in a portal, where `useNavigation` works but the screen's other contexts do not. */
   children: ReactNode;
 };
 
@@ -34,6 +35,7 @@ function PresentedSheet({ title, onClose, children }: Omit<Props, 'visible'>) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const navigation = use(NavigationContext);
   const modalRef = useRef<BottomSheetModal>(null);
   const handleHardwareBack = useEffectEvent(() => {
     onClose();
@@ -41,6 +43,7 @@ function PresentedSheet({ title, onClose, children }: Omit<Props, 'visible'>) {
   });
 
   useEffect(() => {
+    Keyboard.dismiss();
     modalRef.current?.present();
     if (Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () =>
@@ -92,7 +95,7 @@ function PresentedSheet({ title, onClose, children }: Omit<Props, 'visible'>) {
             </Text>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </View>
-          {children}
+          <NavigationContext value={navigation}>{children}</NavigationContext>
         </View>
       </BottomSheetScrollView>
     </BottomSheetModal>

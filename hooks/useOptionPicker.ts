@@ -1,5 +1,6 @@
 import { useActionSheet } from '@expo/react-native-action-sheet';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, typography } from '@/constants/theme';
@@ -21,6 +22,7 @@ export function useOptionPicker() {
     title,
     options,
   }: OptionPickerRequest<Value>): Promise<Value | undefined> {
+    Keyboard.dismiss();
     return new Promise((resolve) => {
       showActionSheetWithOptions(
         {
