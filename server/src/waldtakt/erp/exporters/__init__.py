@@ -1,0 +1,1 @@
+"""Payroll and billing exports. Only the CLI loads this package."""

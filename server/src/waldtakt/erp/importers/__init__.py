@@ -1,0 +1,1 @@
+"""Readers of office files. Only the CLI loads this package."""
