@@ -1,0 +1,1 @@
+"""The office link: ERP API, file importers and exporters."""
