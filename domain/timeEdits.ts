@@ -6,7 +6,7 @@ import {
   type PendingTimeChange,
   updateEntry,
 } from '@/domain/timeChanges';
-import { isFinished, type TimeValues } from '@/domain/timeEntries';
+import { getDurationMin, isFinished, type TimeValues } from '@/domain/timeEntries';
 import type { TimeEntry } from '@/types/models';
 import type { EntryChanges, TimeChange } from '@/types/outbox/time';
 
@@ -14,14 +14,22 @@ export type OrderLabel = Pick<TimeEntry, 'orderNumber' | 'orderTitle'>;
 export type EntryInput = TimeValues & OrderLabel;
 export type TimerInput = Omit<EntryInput, 'end'> & { end: null };
 
-export function createDraftEntry<Input extends EntryInput | TimerInput>(
+export function createDraftEntry(
   id: string,
   userId: string,
-  input: Input,
-): TimeEntry & Input {
-  const status = 'draft' as const;
-  const defaults = { breakStartedAt: null, durationMin: 0, returnComment: null, deleted: false };
-  return updateEntry({ ...defaults, ...input, id, userId, status }, {});
+  input: EntryInput | TimerInput,
+): TimeEntry {
+  const { start, end, breakMin } = input;
+  return {
+    ...input,
+    id,
+    userId,
+    status: 'draft',
+    durationMin: end === null ? 0 : getDurationMin({ start, end, breakMin }),
+    breakStartedAt: null,
+    returnComment: null,
+    deleted: false,
+  };
 }
 
 /** Only what differs from `entry`, so that an edit keeps what another device changed meanwhile. */
@@ -86,28 +94,25 @@ export function findRepair(
 }
 
 /**
- * The change that takes the position of `refusedChange`. `newEntry` holds the corrected values. If
- * another device has deleted the entry (`isMissing`), they are booked under the id of `newEntry`.
+ * The change that takes the position of `refusedChange`. If another device has deleted the entry
+ * (`isMissing`), `input` is booked as a new entry with the id `spareId`.
  */
 export function createRepairChange(
   refusedChange: TimeChange,
-  newEntry: TimeEntry & EntryInput,
-  isMissing: boolean,
+  { id, userId }: TimeEntry,
+  input: EntryInput,
+  { isMissing, spareId }: { isMissing: boolean; spareId: string },
 ): TimeChange {
   if (refusedChange.action !== 'update' && refusedChange.action !== 'stop') {
-    const id = getSavedEntry(refusedChange)?.id ?? newEntry.id;
-    return { action: 'create', entry: { ...newEntry, id } };
+    return { action: 'create', entry: createDraftEntry(id, userId, input) };
   }
-  if (isMissing) return { action: 'create', entry: newEntry };
+  if (isMissing) return { action: 'create', entry: createDraftEntry(spareId, userId, input) };
 
   const { entry } = refusedChange;
-  const { orderId, orderNumber, orderTitle, type, machineId, start, end, breakMin } = newEntry;
+  const { orderId, machineId, start, end, breakMin } = input;
   const isOnlyStop =
-    !isFinished(entry) &&
-    orderId === entry.orderId &&
-    type === entry.type &&
-    machineId === entry.machineId;
-  if (isOnlyStop) return { action: 'stop', entry, changes: { start, end, breakMin } };
-  const changes = { orderId, orderNumber, orderTitle, type, machineId, start, end, breakMin };
-  return { action: 'update', entry, changes };
+    !isFinished(entry) && orderId === entry.orderId && machineId === entry.machineId;
+  return isOnlyStop
+    ? { action: 'stop', entry, changes: { start, end, breakMin } }
+    : { action: 'update', entry, changes: input };
 }

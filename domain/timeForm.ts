@@ -149,11 +149,6 @@ const FIELD_BY_RULE: Record<TimeRuleCode, keyof TimeForm> = {
   time_entry_overlap: 'endTime',
 };
 
-/** The field beside which a refusal with `code` belongs, if it is one of the time rules. */
-export function findRuleField(code: string): keyof TimeForm | undefined {
-  return Object.entries(FIELD_BY_RULE).find(([rule]) => rule === code)?.[1];
-}
-
 /** Parses the form into `TimeValues`. Each issue's message is a `TimeFormErrorCode`. */
 export function createTimeFormSchema(context: TimeFormContext) {
   return timeFormShape.transform((form, parsing) => {

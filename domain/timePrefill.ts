@@ -12,9 +12,13 @@ import {
   type Week,
 } from '@/domain/calendar';
 import { findOverlaps, type Interval, type TimeValues } from '@/domain/timeEntries';
+import { type TimeForm, toTimeForm } from '@/domain/timeForm';
 import type { WorkingDay } from '@/domain/timeTotals';
 
 type Days = readonly WorkingDay<TimeValues>[];
+
+/** The unfinished orders and active machines. Nothing else is proposed. */
+type Choices = { orderIds: readonly string[]; machineIds: readonly string[] };
 
 /** Today in the current week; in another week, the day after its last booked day. */
 export function proposeDate(week: Week, today: LocalDate, days: Days): LocalDate {
@@ -60,4 +64,38 @@ export function copyPreviousWorkingDay(
     if (!start || !end || findOverlaps({ start, end }, booked).length > 0) return [];
     return [{ orderId, type, machineId, start, end, breakMin }];
   });
+}
+
+export function isAvailable({ orderId, machineId }: TimeValues, choices: Choices): boolean {
+  return (
+    choices.orderIds.includes(orderId) && (!machineId || choices.machineIds.includes(machineId))
+  );
+}
+
+/** The previous working day's first entry that is still free on `date`, else a form without an end. */
+export function proposeForm(
+  date: LocalDate,
+  days: Days,
+  choices: Choices,
+  timeZone: string,
+): TimeForm {
+  const [copy] = copyPreviousWorkingDay(date, days, timeZone);
+  const model = copy ?? days.findLast((day) => day.date <= date)?.entries.at(-1);
+  const onlyOrderId = !model && choices.orderIds.length === 1 ? choices.orderIds[0] : undefined;
+  const orderId = choices.orderIds.find((id) => id === model?.orderId) ?? onlyOrderId ?? '';
+  const machineId = choices.machineIds.find((id) => id === model?.machineId) ?? null;
+  if (copy) return { ...toTimeForm(copy, timeZone), orderId, machineId };
+
+  return {
+    date,
+    startTime: proposeStartTime(date, days, timeZone),
+    endInput: 'endTime',
+    endTime: '',
+    durationHours: '',
+    durationMinutes: '',
+    breakMin: '0',
+    type: 'work',
+    machineId,
+    orderId,
+  };
 }

@@ -21,8 +21,6 @@ export function useTimeActions() {
   const { outbox, userId } = useUserServices();
 
   const enqueueChange = (change: TimeChange) => outbox.enqueue('time.change', change);
-  const buildEntry = <Input extends EntryInput | TimerInput>(input: Input) =>
-    createDraftEntry(device.createUuid(), userId, input);
   const buildSplit = (
     workEntry: TimeEntry,
     input: EntryInput,
@@ -30,13 +28,16 @@ export function useTimeActions() {
   ): TimeChange => ({
     action: 'split',
     entry: workEntry,
-    machineEntry: createDraftEntry(id, userId, { ...input, breakMin: 0 }),
+    machineEntry: { ...createDraftEntry(id, userId, { ...input, breakMin: 0 }), end: input.end },
     trailingEntryId: device.createUuid(),
   });
 
   return {
     createEntry: (input: EntryInput | TimerInput) =>
-      enqueueChange({ action: 'create', entry: buildEntry(input) }),
+      enqueueChange({
+        action: 'create',
+        entry: createDraftEntry(device.createUuid(), userId, input),
+      }),
 
     async updateEntry(entry: TimeEntry, input: EntryInput): Promise<void> {
       const changes = getEntryChanges(entry, input);
@@ -64,11 +65,10 @@ export function useTimeActions() {
       enqueueChange({ action: 'stop', entry: timer, changes: { start, end, breakMin } }),
 
     repairEntry(item: OutboxItem<'time.change'>, repair: Repair, input: EntryInput): Promise<void> {
-      const change = createRepairChange(
-        item.payload,
-        buildEntry(input),
-        item.errorCode === 'not_found',
-      );
+      const change = createRepairChange(item.payload, repair.entry, input, {
+        isMissing: item.errorCode === 'not_found',
+        spareId: device.createUuid(),
+      });
       return repairTimeItem(outbox, repair, change);
     },
 

@@ -17,9 +17,8 @@ export function joinParts(...parts: (string | false | null | undefined)[]): stri
   return parts.filter(Boolean).join(' · ');
 }
 
-/** An order that was created offline has no number yet. */
-export function toOrderLabel(order: Pick<Order, 'title'> & { number: string | null }): OrderLabel {
-  return { orderNumber: order.number ?? '', orderTitle: order.title };
+export function toOrderLabel(order: Order): OrderLabel {
+  return { orderNumber: order.number, orderTitle: order.title };
 }
 
 export function formatOrderLabel({ orderNumber, orderTitle }: OrderLabel): string {

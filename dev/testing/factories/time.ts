@@ -22,7 +22,7 @@ export function buildTimer(overrides: Partial<TimeEntry> = {}): TimeEntry {
   entryCount += 1;
   return {
     id: `entry-${entryCount}`,
-    userId: 'user-1',
+    userId: 'user-jonas',
     orderId: 'order-1',
     orderNumber: '2027-014',
     orderTitle: 'Spruce thinning',

@@ -4,7 +4,7 @@ import { sendTimeChange } from '@/services/api/timeEntries';
 import type { UserContext } from '@/services/context';
 import { getErrorCode } from '@/services/errors';
 import type { OutboxHandlers } from '@/services/outbox/handler';
-import { getOrderListQuery } from '@/services/queries/orderList';
+import { cacheOrderStart } from '@/services/queries/orderUpdates';
 import { cacheTimeEntries, getRunningTimerQuery } from '@/services/queries/timeEntries';
 import type { TimeChange, TimePayloads } from '@/types/outbox/time';
 
@@ -18,19 +18,6 @@ function getRequiredIds(change: TimeChange): string[] {
   if (change.action === 'submit') return [];
   const { orderId } = getSavedEntry(change) ?? change.entry;
   return change.action === 'create' ? [orderId] : [change.entry.id, orderId];
-}
-
-/** Mirrors the server, so that the order does not show as Open again until the next pull. */
-function startCachedOrder(context: UserContext, orderId: string): Promise<void> {
-  return context.cache.write(getOrderListQuery(context).queryKey, (list) => {
-    const openOrder = list?.orders.find(({ id, status }) => id === orderId && status === 'open');
-    if (!list || !openOrder) return undefined;
-    const startedOrder = { ...openOrder, status: 'in_progress' as const };
-    return {
-      ...list,
-      orders: list.orders.map((order) => (order === openOrder ? startedOrder : order)),
-    };
-  });
 }
 
 function removeCachedTimer(context: UserContext, entryId: string): Promise<void> {
@@ -53,7 +40,7 @@ export const timeHandlers: OutboxHandlers<keyof TimePayloads> = {
         throw error;
       }
       const orderId = getBookedOrderId(change);
-      if (orderId) await startCachedOrder(context, orderId);
+      if (orderId) await cacheOrderStart(context, orderId);
     },
   },
 };
