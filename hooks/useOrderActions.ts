@@ -22,12 +22,15 @@ export function useOrderActions() {
   }
 
   /** A refused item blocks the order's queue, so the changes go into it instead of behind it. */
-  function editOrder(order: Order, changes: Partial<OrderFields>): Promise<void> {
+  async function editOrder(order: Order, changes: Partial<OrderFields>): Promise<void> {
     const refusedItem = items.find(
       (item) =>
         item.payload.orderId === order.id && item.state === 'refused' && isEditableInForm(item),
     );
-    if (!refusedItem) return enqueueChanges(order, changes);
+    if (!refusedItem) {
+      if (Object.keys(changes).length > 0) await enqueueChanges(order, changes);
+      return;
+    }
 
     const { id, kind, payload } = refusedItem;
     return kind === 'order.create'

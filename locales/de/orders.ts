@@ -70,10 +70,10 @@ export default {
 
   newOrder: 'Neuer Auftrag',
   editOrder: 'Auftrag bearbeiten',
+  editOrderAndCrew: 'Auftrag und Einteilung ändern',
   saveOrder: 'Auftrag speichern',
   saved: 'Auftrag gespeichert',
-  optional: '{{label}} (optional)',
-  checkFields: 'Bitte prüfe die markierten Felder',
+  optional: 'Optional',
   crewHint: 'Du selbst bist immer eingeteilt.',
   commonSpecies: {
     spruce: 'Fichte',

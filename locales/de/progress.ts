@@ -1,3 +1,53 @@
 import type en from '@/locales/en/progress';
 
-export default {} satisfies typeof en;
+export default {
+  emptyTitle: 'Noch kein Fortschritt',
+  emptyHint: 'Tippe unten auf „+ Fortschritt“ und halte mit Mengen und Fotos fest, was fertig ist.',
+  incomplete: 'Frühere Einträge werden geladen, sobald du Empfang hast',
+  resolve: 'Ändern oder verwerfen',
+  item_zero: 'Fortschritt',
+  item_one: 'Fortschritt mit 1 Foto',
+  item_other: 'Fortschritt mit {{count}} Fotos',
+
+  add: 'Fortschritt erfassen',
+  edit: 'Fortschritt ändern',
+  save: 'Fortschritt speichern',
+  note: 'Notiz',
+  notePlaceholder: 'Was ist fertig geworden?',
+  notePresets: {
+    felled: 'Gefällt',
+    extracted: 'Gerückt',
+    piled: 'Gepoltert',
+    planted: 'Gepflanzt',
+  },
+  volume: 'Menge',
+  area: 'Fläche',
+  totalAfterSaving: 'Stand nach dem Speichern',
+  total: '{{done}} von {{planned}}',
+  overPlan: 'Mehr als geplant',
+  photos: 'Fotos · {{number}} von {{max}}',
+
+  location: 'Standort',
+  attachLocation: 'Standort anhängen',
+  removeLocation: 'Standort entfernen',
+  locationAttached: 'Standort angehängt',
+  accuracy: 'Auf {{meters, number}} m genau',
+  accuracyShort: '± {{meters, number}} m',
+  searchingLocation: 'Standort wird gesucht',
+  searchingHint: 'Du kannst auch ohne speichern.',
+  noLocation: 'Wird ohne Standort gespeichert',
+  locationDenied: 'Erlaube den Standortzugriff in den Einstellungen, um ihn anzuhängen.',
+  locationOff: 'Die Ortung ist auf diesem Handy ausgeschaltet.',
+
+  void: 'Eintrag stornieren',
+  voidTitle: 'Eintrag stornieren?',
+  voidReason: 'Grund',
+  voidHint: 'Der Eintrag bleibt sichtbar, zählt aber nicht mehr zur Summe.',
+  voidPresets: {
+    quantity: 'Falsche Menge',
+    duplicate: 'Doppelt erfasst',
+    order: 'Falscher Auftrag',
+  },
+  voided: 'Storniert',
+  voidItem: 'Stornierter Fortschritt',
+} satisfies typeof en;

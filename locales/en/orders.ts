@@ -68,10 +68,10 @@ export default {
 
   newOrder: 'New order',
   editOrder: 'Edit order',
+  editOrderAndCrew: 'Edit order and crew',
   saveOrder: 'Save order',
   saved: 'Order saved',
-  optional: '{{label}} (optional)',
-  checkFields: 'Please check the marked fields',
+  optional: 'Optional',
   crewHint: 'You are always part of the crew.',
   commonSpecies: {
     spruce: 'Spruce',

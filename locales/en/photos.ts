@@ -1,1 +1,22 @@
-export default {};
+export default {
+  camera: 'Camera',
+  library: 'Library',
+  position: 'Photo {{number}} of {{total}}',
+  remove: 'Remove photo {{number}}',
+  previous: 'Previous photo',
+  next: 'Next photo',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  notLoadedTitle: 'Photo not loaded',
+  notLoadedHint: 'It is not on your phone yet and loads when you have signal.',
+
+  capture: 'Take photo',
+  enableFlash: 'Turn flash on',
+  disableFlash: 'Turn flash off',
+  capturedCount_one: '1 photo taken',
+  capturedCount_other: '{{count}} photos taken',
+  deniedTitle: 'No access to the camera',
+  deniedHint: 'Allow Waldtakt to use the camera in the settings, or choose from your library.',
+  cameraErrorTitle: 'The camera is not available',
+  cameraErrorHint: 'Close other apps that use it and try again.',
+};

@@ -13,6 +13,7 @@ export interface CameraViewProps {
 }
 
 export interface Camera {
+  hasPermission(): boolean;
   /** Prompts only if the system still allows it. Resolves to whether access is granted. */
   requestPermission(): Promise<boolean>;
   /** The viewfinder of the back camera. It fills its parent. */

@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { addDays } from '@/domain/calendar';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useOrderActions } from '@/hooks/useOrderActions';
+import { useServices } from '@/hooks/useServices';
+import { useToday } from '@/hooks/useToday';
+import type { ScreenProps } from '@/types/routes';
+
+import OrderForm from './OrderForm';
+
+const DEFAULT_DUE_DAYS = 7;
+
+export default function NewOrderScreen({ navigation }: ScreenProps<'NewOrder'>) {
+  const { t } = useTranslation();
+  const { device } = useServices();
+  const user = useCurrentUser();
+  const today = useToday();
+  const { createOrder } = useOrderActions();
+  const [orderId] = useState(() => device.createUuid());
+
+  return (
+    <OrderForm
+      title={t('orders.newOrder')}
+      draftKey="order:new"
+      createdBy={user.id}
+      initialFields={{
+        title: '',
+        client: '',
+        description: '',
+        locationName: null,
+        species: null,
+        plannedVolumeM3: null,
+        plannedAreaHa: null,
+        dueDate: addDays(today, DEFAULT_DUE_DAYS),
+        meetingPoint: null,
+        assigneeIds: [user.id],
+      }}
+      onSave={(fields) => createOrder(orderId, fields)}
+      onSaved={() => navigation.replace('OrderDetail', { orderId })}
+    />
+  );
+}

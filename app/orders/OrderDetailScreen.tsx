@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+
+import DocumentsTab from '@/app/documents/DocumentsTab';
+import MapTab from '@/app/maps/MapTab';
+import ProgressTab from '@/app/progress/ProgressTab';
+import TimerButton from '@/app/time/TimerButton';
+import Button from '@/components/Button';
+import Screen from '@/components/Screen';
+import { useOrderFormat } from '@/hooks/useOrderFormat';
+import { useOrder } from '@/hooks/useOrders';
+import type { ScreenProps } from '@/types/routes';
+
+import OrderTabs from './OrderTabs';
+import OrderUnavailable from './OrderUnavailable';
+import OverviewTab from './overview/OverviewTab';
+
+const TAB_CONTENT = {
+  overview: OverviewTab,
+  documents: DocumentsTab,
+  map: MapTab,
+  progress: ProgressTab,
+};
+
+export default function OrderDetailScreen({ navigation, route }: ScreenProps<'OrderDetail'>) {
+  const { orderId, tab = 'overview' } = route.params;
+  const { t } = useTranslation();
+  const { order, query } = useOrder(orderId);
+  const { formatOrderNumber } = useOrderFormat();
+
+  if (!order) return <OrderUnavailable query={query} />;
+
+  const TabContent = TAB_CONTENT[tab];
+  return (
+    <Screen
+      title={formatOrderNumber(order)}
+      scroll={false}
+      top={<OrderTabs value={tab} onChange={(newTab) => navigation.setParams({ tab: newTab })} />}
+      footer={
+        <>
+          <TimerButton order={order} />
+          <Button
+            grow
+            variant="secondary"
+            icon="add"
+            label={t('orders.tabs.progress')}
+            aria-label={t('progress.add')}
+            onPress={() => navigation.navigate('AddProgress', { orderId, orderTitle: order.title })}
+          />
+        </>
+      }
+    >
+      <TabContent key={orderId} order={order} />
+    </Screen>
+  );
+}

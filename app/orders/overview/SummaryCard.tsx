@@ -1,0 +1,90 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import LocationLabel from '@/app/orders/LocationLabel';
+import SplitRow from '@/app/orders/SplitRow';
+import StatusPill from '@/app/orders/StatusPill';
+import SyncStatePill from '@/app/orders/SyncStatePill';
+import Button from '@/components/Button';
+import ButtonRow from '@/components/ButtonRow';
+import Card from '@/components/Card';
+import Divider from '@/components/Divider';
+import ProgressBar from '@/components/ProgressBar';
+import Text from '@/components/Text';
+import { spacing, touchTarget } from '@/constants/theme';
+import { getProgressMeasure } from '@/domain/progressPct';
+import { useOrderFormat } from '@/hooks/useOrderFormat';
+import type { LocalOrder } from '@/types/orders';
+
+import ChangeStatusButton from './ChangeStatusButton';
+import ProgressPctSheet from './ProgressPctSheet';
+
+type Props = { order: LocalOrder };
+
+export default function SummaryCard({ order }: Props) {
+  const { t } = useTranslation();
+  const { formatQuantity } = useOrderFormat();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const measure = getProgressMeasure(order);
+  const percentText = t('orders.percent', { percent: order.progressPct });
+
+  return (
+    <Card style={styles.card}>
+      <Text role="heading" variant="title">
+        {order.title}
+      </Text>
+      <LocationLabel locationName={order.locationName} />
+      <SplitRow style={styles.statusRow}>
+        <ButtonRow style={styles.pills}>
+          <StatusPill status={order.status} />
+          <SyncStatePill syncState={order.syncState} />
+        </ButtonRow>
+        <ChangeStatusButton order={order} />
+      </SplitRow>
+      <Divider />
+      {measure ? (
+        <SplitRow style={styles.progressRow}>
+          <View style={styles.quantities}>
+            <Text variant="title" tabular>
+              {formatQuantity(measure.done, measure.unit)}
+            </Text>
+            <Text variant="small" color="textSecondary">
+              {t('orders.ofPlanned', { planned: formatQuantity(measure.planned, measure.unit) })}
+            </Text>
+          </View>
+          <Text variant="strong" tabular>
+            {percentText}
+          </Text>
+        </SplitRow>
+      ) : (
+        <SplitRow>
+          <Text variant="title" tabular>
+            {percentText}
+          </Text>
+          <Button
+            variant="text"
+            label={t('orders.setProgress')}
+            onPress={() => setIsSheetOpen(true)}
+          />
+        </SplitRow>
+      )}
+      <ProgressBar percent={order.progressPct} label={t('orders.tabs.progress')} />
+      {isSheetOpen && <ProgressPctSheet order={order} onClose={() => setIsSheetOpen(false)} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs },
+  statusRow: { minHeight: touchTarget.minimum },
+  pills: { flexShrink: 1, gap: spacing.xs },
+  progressRow: { paddingVertical: spacing.xs },
+  quantities: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
+});

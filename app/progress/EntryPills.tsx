@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import ButtonRow from '@/components/ButtonRow';
+import Pill from '@/components/Pill';
+import { spacing } from '@/constants/theme';
+import { useOrderFormat } from '@/hooks/useOrderFormat';
+import type { LocalProgressEntry } from '@/types/orders';
+
+type Props = { entry: LocalProgressEntry };
+
+export default function EntryPills({ entry: { volumeM3, areaHa, location, voidedAt } }: Props) {
+  const { t } = useTranslation();
+  const { formatQuantity } = useOrderFormat();
+  if (volumeM3 === null && areaHa === null && location === null) return null;
+
+  const tone = voidedAt === null ? 'primary' : 'neutral';
+  return (
+    <ButtonRow style={styles.pills}>
+      {volumeM3 !== null && (
+        <Pill tone={tone} icon="cube-outline" label={formatQuantity(volumeM3, 'm3')} />
+      )}
+      {areaHa !== null && (
+        <Pill tone={tone} icon="scan-outline" label={formatQuantity(areaHa, 'ha')} />
+      )}
+      {location && (
+        <Pill
+          icon="location-outline"
+          label={
+            location.accuracyM === null
+              ? t('progress.location')
+              : t('progress.accuracyShort', { meters: Math.round(location.accuracyM) })
+          }
+        />
+      )}
+    </ButtonRow>
+  );
+}
+
+const styles = StyleSheet.create({ pills: { gap: spacing.xs } });

@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import Button from '@/components/Button';
+import ButtonRow from '@/components/ButtonRow';
+import CameraModal from '@/components/CameraModal';
+import Field from '@/components/Field';
+import { MAX_PROGRESS_PHOTO_COUNT } from '@/constants/orders';
+import type { PhotoInput } from '@/hooks/usePhotos';
+import type { LocalPhoto } from '@/types/photos';
+
+import PhotoGrid from './PhotoGrid';
+
+type Props = {
+  photos: LocalPhoto[];
+  orderId: string;
+  photoInput: PhotoInput;
+  onRemove: (photo: LocalPhoto) => void;
+};
+
+export default function PhotosField({ photos, orderId, photoInput, onRemove }: Props) {
+  const { t } = useTranslation();
+  const [isCameraOpen, setIsCameraOpen] = useState(false);
+  const remainingCount = MAX_PROGRESS_PHOTO_COUNT - photos.length;
+
+  return (
+    <Field label={t('progress.photos', { number: photos.length, max: MAX_PROGRESS_PHOTO_COUNT })}>
+      {photos.length > 0 && <PhotoGrid photos={photos} orderId={orderId} onRemove={onRemove} />}
+      {remainingCount > 0 && (
+        <ButtonRow>
+          <Button
+            grow
+            variant="secondary"
+            icon="camera-outline"
+            label={t('photos.camera')}
+            disabled={photoInput.isImporting}
+            onPress={() => setIsCameraOpen(true)}
+          />
+          <Button
+            grow
+            variant="secondary"
+            icon="images-outline"
+            label={t('photos.library')}
+            onPress={() => photoInput.pickFromLibrary(remainingCount)}
+          />
+        </ButtonRow>
+      )}
+      {isCameraOpen && (
+        <CameraModal
+          maxCount={remainingCount}
+          onCapture={photoInput.importImage}
+          onClose={() => setIsCameraOpen(false)}
+        />
+      )}
+    </Field>
+  );
+}
