@@ -54,7 +54,7 @@ export default function EmergencySheet(props: Props) {
   return (
     <Sheet visible={visible} title={t('maps.emergency.title')} onClose={onClose}>
       <Button
-        variant="danger"
+        variant="emergency"
         icon="call"
         label={t('maps.emergency.callNumber', { number: EMERGENCY_NUMBER })}
         onPress={() => handleCall(EMERGENCY_NUMBER)}
