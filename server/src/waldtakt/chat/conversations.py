@@ -1,5 +1,6 @@
 """The conversation list, and the start of a direct conversation."""
 
+from operator import attrgetter
 from typing import Any
 from uuid import UUID
 
@@ -11,22 +12,23 @@ from sqlalchemy.orm import aliased
 from waldtakt.accounts.models import Team, User
 from waldtakt.accounts.service import select_colleagues
 from waldtakt.chat import schemas
-from waldtakt.chat.membership import IS_MEMBER, MEMBERS
+from waldtakt.chat.membership import IS_MEMBER, select_per_member
 from waldtakt.chat.messages import serialize_message
 from waldtakt.chat.models import Conversation, ConversationKind, Message, ReadCursor
 from waldtakt.errors import ApiError, ErrorCode
 from waldtakt.orders.models import Order, OrderStatus
 from waldtakt.realtime import announce_change
 
-member_objects = MEMBERS.outerjoin(
-    ReadCursor, (ReadCursor.conversation_id == Conversation.id) & (ReadCursor.user_id == User.id)
-).with_only_columns(
-    func.json_agg(
+member_objects = select_per_member(
+    select(
         func.json_build_array(
             User.id, User.display_name, User.active, func.coalesce(ReadCursor.sequence_number, 0)
-        ),
-        type_=JSON,
-    ).aggregate_order_by(User.display_name, User.id)
+        )
+    ).outerjoin_from(
+        User,
+        ReadCursor,
+        (ReadCursor.conversation_id == Conversation.id) & (ReadCursor.user_id == User.id),
+    )
 )
 
 # Everything that determines the list of the user in the parameter `user_id`.
@@ -36,7 +38,7 @@ CONVERSATION_STATES = (
         Conversation.kind,
         Conversation.last_sequence_number,
         func.coalesce(Team.name, Order.title).label("title"),
-        member_objects.scalar_subquery().label("members"),
+        func.to_json(func.array(member_objects.scalar_subquery()), type_=JSON).label("members"),
     )
     .outerjoin(Team, (Team.id == Conversation.id) & (Conversation.kind == ConversationKind.TEAM))
     .outerjoin(Order, (Order.id == Conversation.id) & (Conversation.kind == ConversationKind.ORDER))
@@ -92,6 +94,7 @@ def serialize_conversation(row: Row[*tuple[Any, ...]], user_id: UUID) -> schemas
         )
         for member_id, name, active, cursor in row.members
     ]
+    members.sort(key=attrgetter("display_name"))
     other_names = (member.display_name for member in members if member.user_id != user_id)
     last_message = serialize_message(row.Message, row.sender_name) if row.Message else None
     return schemas.Conversation(

@@ -1,7 +1,10 @@
 """Who is in which conversation. Membership is derived, so it can never be out of date."""
 
+from typing import TypeVar
+
 from sqlalchemy import (
     ColumnElement,
+    Select,
     Subquery,
     Text,
     bindparam,
@@ -15,6 +18,8 @@ from sqlalchemy import (
 from waldtakt.accounts.models import User
 from waldtakt.chat.models import Conversation, ConversationKind
 from waldtakt.orders.models import Assignment
+
+ValueT = TypeVar("ValueT")
 
 
 def build_kind_column(kind: ConversationKind) -> ColumnElement[str]:
@@ -57,10 +62,15 @@ IS_MEMBER = (
     .correlate_except(own_memberships)
 )
 
-# The members of the enclosing query's `Conversation`; callers choose the columns.
-MEMBERS = (
-    select(User.id)
-    .join_from(member_rows, User, User.id == member_rows.c.user_id)
-    .where(match_conversation(member_rows))
-    .correlate(Conversation)
-)
+
+def select_per_member(query: Select[ValueT]) -> Select[ValueT]:
+    """Evaluate `query`, which reads one `User`, for each member of the enclosing `Conversation`."""
+    # A subquery and not a join, for which PostgreSQL scans all users once per conversation.
+    value = query.where(User.id == member_rows.c.user_id).correlate(member_rows, Conversation)
+    return (
+        select(value.scalar_subquery())
+        .select_from(member_rows)
+        .where(match_conversation(member_rows))
+        .order_by(member_rows.c.user_id)
+        .correlate(Conversation)
+    )

@@ -3,23 +3,26 @@
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Uuid, bindparam, func, select, update
+from sqlalchemy import Uuid, bindparam, func, null, select, update
 from sqlalchemy.dialects.postgresql import ARRAY, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waldtakt.accounts.models import User
 from waldtakt.chat import schemas
-from waldtakt.chat.membership import IS_MEMBER, MEMBERS
+from waldtakt.chat.membership import IS_MEMBER, select_per_member
 from waldtakt.chat.models import Conversation, Message, ReadCursor
 from waldtakt.database import get_current_time
 from waldtakt.errors import ApiError, ErrorCode
 from waldtakt.media.service import build_photo_url, resolve_photo_urls
 from waldtakt.realtime import queue_event
 
+active_member_ids = select_per_member(select(User.id).where(User.active))
+
 # The statements are built once, because each message runs one send and a read per member.
 ACCESS_QUERY = select(
     Conversation.last_sequence_number,
-    func.array(MEMBERS.where(User.active).scalar_subquery(), type_=ARRAY(Uuid)),
+    # The subquery yields NULL for a deactivated member.
+    func.array_remove(func.array(active_member_ids.scalar_subquery()), null(), type_=ARRAY(Uuid)),
 ).where(Conversation.id == bindparam("conversation_id"), IS_MEMBER)
 LOCKING_ACCESS_QUERY = ACCESS_QUERY.with_for_update(of=Conversation, key_share=True)
 
