@@ -1,4 +1,4 @@
-"""Factories for photos, progress, documents, messages and maps. They run the real services."""
+"""Factories for photos, progress, documents, chat, maps and links. They run the real services."""
 
 from io import BytesIO
 from uuid import uuid4
@@ -6,6 +6,7 @@ from uuid import uuid4
 from sqlalchemy import update
 
 from tests.images import build_image
+from waldtakt.accounts.password_tokens import RESET_LIFETIME, create_password_token
 from waldtakt.chat.messages import advance_read_cursor, send_message
 from waldtakt.chat.schemas import MessageRead, MessageSend
 from waldtakt.database import get_current_time
@@ -98,3 +99,9 @@ async def create_rescue_points(**position_by_number):
     ]
     async with begin_transaction() as session:
         await replace_rescue_points(session, points)
+
+
+async def create_password_link(user, lifetime=RESET_LIFETIME):
+    """Returns the link's path."""
+    async with begin_transaction() as session:
+        return f"/auth/reset/{create_password_token(session, user, lifetime)}"

@@ -1,0 +1,60 @@
+"""An SMTP sink, and a real Celery worker that sends to it."""
+
+import asyncio
+import email
+import email.policy
+import os
+import re
+import subprocess
+import sys
+from contextlib import asynccontextmanager
+from urllib.parse import urlparse
+
+from aiosmtpd.smtp import SMTP
+
+from tests.servers import STARTUP_TIMEOUT_SECONDS
+
+
+class Mailbox:
+    def __init__(self):
+        self.messages = asyncio.Queue()
+        self.pending_refusal_count = 0
+        self.port = None
+
+    async def handle_DATA(self, _server, _session, envelope):  # noqa: N802 (aiosmtpd's hook name)
+        if self.pending_refusal_count:
+            self.pending_refusal_count -= 1
+            return "451 Try again later"
+        message = email.message_from_bytes(envelope.content, policy=email.policy.default)
+        self.messages.put_nowait(message)
+        return "250 OK"
+
+    async def receive_mail(self):
+        return await asyncio.wait_for(self.messages.get(), STARTUP_TIMEOUT_SECONDS)
+
+
+def extract_link_path(message):
+    text = message.get_body(["plain"]).get_content()
+    return urlparse(re.search(r"http\S+", text).group()).path
+
+
+@asynccontextmanager
+async def run_smtp_sink():
+    mailbox = Mailbox()
+    loop = asyncio.get_running_loop()
+    server = await loop.create_server(lambda: SMTP(mailbox, hostname="localhost"), "127.0.0.1", 0)
+    mailbox.port = server.sockets[0].getsockname()[1]
+    async with server:
+        yield mailbox
+
+
+@asynccontextmanager
+async def run_celery_worker(smtp_port):
+    arguments = ["--app", "waldtakt.celery_app", "worker", "--concurrency", "1", "--without-mingle"]
+    environment = os.environ | {"SMTP_PORT": str(smtp_port), "SMTP_SECURITY": "none"}
+    process = subprocess.Popen([sys.executable, "-m", "celery", *arguments], env=environment)
+    try:
+        yield
+    finally:
+        process.terminate()
+        await asyncio.to_thread(process.wait)
