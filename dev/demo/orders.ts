@@ -12,7 +12,7 @@ type DemoOrder = {
   /** Without it, the order stays open until it gets time or progress. */
   finalStatus?: 'paused' | 'done';
   documents?: string[];
-  fields: Partial<Schemas['ErpOrderInput']> & { title: string };
+  fields: Partial<Schemas['ErpOrderUpsert']> & { title: string };
 };
 
 /** A position inside the thinning's boundary. */

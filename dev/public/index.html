@@ -44,6 +44,10 @@
         font-weight: 700;
         src: local('Inter-Bold'), local('Roboto-Bold');
       }
+      /* React Navigation sets a font list of its own. */
+      [style*='system-ui'] {
+        font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, sans-serif !important;
+      }
     </style>
   </head>
   <body>

@@ -4,11 +4,12 @@ import path from 'node:path';
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 export function findChromium(): string {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
+  const { CHROMIUM_PATH } = process.env;
+  const directories: string[] = process.env.PATH?.split(path.delimiter) ?? [];
   const candidates = CHROMIUM_PATH
     ? [CHROMIUM_PATH]
     : EXECUTABLE_NAMES.flatMap((name) =>
-        PATH.split(path.delimiter).map((directory) => path.join(directory, name)),
+        directories.map((directory) => path.join(directory, name)),
       );
   const executablePath = candidates.find((candidate) => existsSync(candidate));
   if (!executablePath) {

@@ -7,7 +7,7 @@ import type { TestEnvironment } from './testEnvironment';
 
 export type Office = Awaited<ReturnType<typeof createOffice>>;
 export type TestUser = Schemas['ErpUser'] & { password: string };
-type OrderFields = Partial<Schemas['ErpOrderInput']> & { assignees?: TestUser[] };
+type OrderFields = Partial<Schemas['ErpOrderUpsert']> & { assignees?: TestUser[] };
 
 const PASSWORD = 'Rueckegasse-12';
 
@@ -29,7 +29,7 @@ export async function createOffice({ apiUrl, erpKey }: TestEnvironment) {
   });
 
   /** Creates an English-speaking worker in the test's team. */
-  async function createUser(fields: Partial<Schemas['ErpUserInput']> = {}): Promise<TestUser> {
+  async function createUser(fields: Partial<Schemas['ErpUserUpsert']> = {}): Promise<TestUser> {
     const key = createUniqueKey();
     const user = await upsertRecord<Schemas['ErpUser']>('/erp/users', {
       personnelNumber: key,
@@ -44,12 +44,12 @@ export async function createOffice({ apiUrl, erpKey }: TestEnvironment) {
     return { ...user, password: fields.password ?? PASSWORD };
   }
 
-  function updateUser({ personnelNumber }: TestUser, fields: Partial<Schemas['ErpUserInput']>) {
+  function updateUser({ personnelNumber }: TestUser, fields: Partial<Schemas['ErpUserUpsert']>) {
     return upsertRecord<Schemas['ErpUser']>('/erp/users', { personnelNumber, ...fields });
   }
 
   /** Machines belong to the whole company, so the lists in the app show those of other tests too. */
-  function createMachine(fields: Partial<Schemas['ErpMachineInput']> = {}) {
+  function createMachine(fields: Partial<Schemas['ErpMachineUpsert']> = {}) {
     return upsertRecord<Schemas['Machine']>('/erp/machines', {
       name: `Harvester ${createUniqueKey()}`,
       kind: 'Harvester',

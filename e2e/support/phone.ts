@@ -1,11 +1,19 @@
 import { type BrowserContext, expect, type Page, type WebSocketRoute } from '@playwright/test';
 
+import de from '@/locales/de';
+import en from '@/locales/en';
+
 import { PREVIEW_ORIGIN } from './preview';
 
 type Credentials = { email: string; password: string };
 
 /** The browser logs every failed request, which offline work and refusals are meant to cause. */
 const NETWORK_ERROR_PATTERN = /^(Failed to load resource|WebSocket connection to)/;
+
+/** Matches one of the app's texts in either language. */
+function matchText(selectText: (texts: typeof en) => string): RegExp {
+  return new RegExp(`^(${selectText(en)}|${selectText(de)})$`);
+}
 
 /** The app in one browser context, with its own storage, connection and clock. */
 export class Phone {
@@ -40,9 +48,9 @@ export class Phone {
 
   /** Fills in and submits the sign-in form, whatever the outcome. */
   async submitSignIn({ email, password }: Credentials): Promise<void> {
-    await this.page.getByLabel(/^E-mail$/i).fill(email);
-    await this.page.getByLabel(/^(Password|Passwort)$/).fill(password);
-    await this.page.getByRole('button', { name: /^(Sign in|Anmelden)$/ }).click();
+    await this.page.getByLabel(matchText(({ auth }) => auth.email)).fill(email);
+    await this.page.getByLabel(matchText(({ auth }) => auth.password)).fill(password);
+    await this.page.getByRole('button', { name: matchText(({ auth }) => auth.signIn) }).click();
   }
 
   /** Signs in and waits for the first complete sync. */
@@ -52,7 +60,8 @@ export class Phone {
   }
 
   async waitUntilSynced(): Promise<void> {
-    await expect(this.getByText(/^(Synced|Aktuell)$/).first()).toBeVisible({ timeout: 30_000 });
+    const badge = this.getByText(matchText(({ sync }) => sync.badge.synced)).first();
+    await expect(badge).toBeVisible({ timeout: 30_000 });
   }
 
   /** Opens a tab of the bottom tab bar. */
