@@ -12,9 +12,11 @@ type Props = {
   /** Defaults to `radio` when `selected` is given, and to `button` otherwise. */
   role?: 'button' | 'radio' | 'checkbox';
   disabled?: boolean;
+  /** Shares the width of a ButtonRow. */
+  grow?: boolean;
 };
 
-export default function Chip({ label, onPress, icon, selected, role, disabled }: Props) {
+export default function Chip({ label, onPress, icon, selected, role, disabled, grow }: Props) {
   const styles = useStyles();
   const foreground = selected ? 'onPrimary' : 'primary';
 
@@ -25,7 +27,12 @@ export default function Chip({ label, onPress, icon, selected, role, disabled }:
       aria-checked={selected}
       disabled={disabled}
       onPress={onPress}
-      style={[styles.chip, selected && styles.selected, disabled && !selected && styles.disabled]}
+      style={[
+        styles.chip,
+        grow && styles.grow,
+        selected && styles.selected,
+        disabled && !selected && styles.disabled,
+      ]}
     >
       {icon && <Icon name={icon} size={18} color={foreground} />}
       <Text variant="label" color={foreground} style={styles.label}>
@@ -48,6 +55,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.full,
     backgroundColor: colors.primaryTint,
   },
+  grow: { flexGrow: 1 },
   selected: { backgroundColor: colors.primary },
   disabled: { opacity: 0.45 },
   label: { flexShrink: 1 },

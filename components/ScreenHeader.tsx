@@ -68,6 +68,6 @@ const useStyles = createStyles(({ colors }) => ({
   },
   leading: { flexGrow: 1, flexShrink: 1000, flexBasis: SIDE_WIDTH, minWidth: touchTarget.minimum },
   logo: { paddingLeft: spacing.md },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, paddingHorizontal: spacing.xs },
   trailing: { flexGrow: 1, minWidth: SIDE_WIDTH, alignItems: 'flex-end' },
 }));

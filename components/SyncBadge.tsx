@@ -6,23 +6,24 @@ import type { IconName } from '@/components/Icon';
 import Pill from '@/components/Pill';
 import Touchable from '@/components/Touchable';
 import { COMPACT_MAX_FONT_SCALE, spacing, touchTarget, type Tone } from '@/constants/theme';
-import { getSyncState, type SyncState } from '@/domain/syncState';
-import { useSyncStatus } from '@/hooks/useSync';
+import type { SyncState } from '@/domain/syncState';
+import { useSyncState, useSyncStatus } from '@/hooks/useSync';
 
 export const SYNC_STATE_APPEARANCES: Record<SyncState, { icon: IconName; tone: Tone }> = {
   offline: { icon: 'cloud-offline-outline', tone: 'neutral' },
   refused: { icon: 'alert-circle-outline', tone: 'error' },
   pending: { icon: 'cloud-upload-outline', tone: 'warning' },
+  loading: { icon: 'cloud-download-outline', tone: 'primary' },
   synced: { icon: 'cloud-done-outline', tone: 'success' },
 };
 
 export default function SyncBadge() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const status = useSyncStatus();
-  const state = getSyncState(status);
+  const { unsentCount } = useSyncStatus();
+  const state = useSyncState();
   const label = t(`sync.badge.${state === 'refused' ? 'pending' : state}`, {
-    count: status.unsentCount,
+    count: unsentCount,
   });
 
   return (

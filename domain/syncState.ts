@@ -1,10 +1,17 @@
-export type SyncState = 'offline' | 'refused' | 'pending' | 'synced';
+export type SyncState = 'offline' | 'refused' | 'pending' | 'loading' | 'synced';
 
-/** `unsentCount` includes the refused items. */
-type SyncStatus = { isOnline: boolean; unsentCount: number; refusedCount: number };
+type SyncStatus = {
+  isOnline: boolean;
+  /** Whether a sync has completed since sign-in. */
+  hasSynced: boolean;
+  /** Includes the refused items. */
+  unsentCount: number;
+  refusedCount: number;
+};
 
-export function getSyncState({ isOnline, unsentCount, refusedCount }: SyncStatus): SyncState {
-  if (!isOnline) return 'offline';
-  if (refusedCount > 0) return 'refused';
-  return unsentCount > 0 ? 'pending' : 'synced';
+export function getSyncState(status: SyncStatus): SyncState {
+  if (!status.isOnline) return 'offline';
+  if (status.refusedCount > 0) return 'refused';
+  if (status.unsentCount > 0) return 'pending';
+  return status.hasSynced ? 'synced' : 'loading';
 }

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
+import { getSyncState, type SyncState } from '@/domain/syncState';
 import { isOnline } from '@/services/connectivity';
 import { isUnsent } from '@/services/outbox/queues';
 import { pullStateQuery } from '@/services/queries/pullState';
@@ -27,6 +28,10 @@ export function useLastSync() {
   const { errorCode } = useStore(useUserServices().sync.store);
   const lastSyncedAt = useQuery(pullStateQuery).data?.lastSyncedAt ?? null;
   return { lastSyncedAt, errorCode };
+}
+
+export function useSyncState(): SyncState {
+  return getSyncState({ ...useSyncStatus(), hasSynced: useLastSync().lastSyncedAt !== null });
 }
 
 /** State and handler for pull to refresh, which sends the outbox and refetches everything. */

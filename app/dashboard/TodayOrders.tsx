@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import OrderCard from '@/app/orders/OrderCard';
+import TimerButton from '@/app/time/TimerButton';
 import Button from '@/components/Button';
 import Card from '@/components/Card';
 import EmptyState from '@/components/EmptyState';
@@ -42,7 +43,7 @@ export default function TodayOrders() {
         </Card>
       )}
       {todayOrders.slice(0, MAX_ORDER_COUNT).map((order) => (
-        <OrderCard key={order.id} order={order} />
+        <OrderCard key={order.id} order={order} action={<TimerButton compact order={order} />} />
       ))}
       {hiddenCount > 0 && (
         <Button

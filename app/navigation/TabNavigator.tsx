@@ -92,6 +92,11 @@ export default function TabNavigator() {
 
 const useStyles = createStyles(({ colors }) => ({
   bar: { paddingTop: spacing.xs / 2 },
-  label: { ...typography.captionStrong, fontSize: 12, marginHorizontal: -spacing.xs },
+  label: {
+    ...typography.captionStrong,
+    fontFamily: 'System',
+    fontSize: 12,
+    marginHorizontal: -spacing.xs,
+  },
   badge: { fontWeight: '700', color: colors.onPrimary, backgroundColor: colors.primary },
 }));

@@ -1,6 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import Button from '@/components/Button';
@@ -9,8 +6,7 @@ import Screen from '@/components/Screen';
 import Text from '@/components/Text';
 import { useUpdateProfile } from '@/hooks/useAccount';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useDraft } from '@/hooks/useDraft';
+import { useDraftForm } from '@/hooks/useDraftForm';
 import { useToast } from '@/hooks/useToast';
 import type { ScreenProps } from '@/types/routes';
 
@@ -23,30 +19,21 @@ export default function EmergencyContactScreen({
   const { t } = useTranslation();
   const { showToast, showError } = useToast();
   const updateProfile = useUpdateProfile();
-  const savedContact = useCurrentUser().emergencyContact ?? '';
-  const draft = useDraft<string>('emergencyContact');
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(createEmergencyContactSchema(t)),
-    defaultValues: { emergencyContact: draft.initialValue ?? savedContact },
+  const user = useCurrentUser();
+  const { form, finishForm } = useDraftForm({
+    draftKey: 'emergencyContact',
+    schema: createEmergencyContactSchema(t),
+    initialValues: { emergencyContact: user.emergencyContact ?? '' },
   });
-  const enteredContact = useWatch({ control, name: 'emergencyContact' });
-  const isDirty = enteredContact.trim() !== savedContact;
-  const { allowLeave } = useDiscardGuard(isDirty, draft.clear);
 
-  useEffect(() => {
-    if (isDirty) draft.save(enteredContact);
-    else void draft.clear();
-  }, [draft, enteredContact, isDirty]);
-
-  const handleSave = handleSubmit(async ({ emergencyContact }) => {
+  const handleSave = form.handleSubmit(async ({ emergencyContact }) => {
     try {
       await updateProfile({ emergencyContact: emergencyContact || null }, route.params?.itemId);
-      await draft.clear();
+      await finishForm();
     } catch (error) {
       return showError(error);
     }
     showToast(t('profile.emergencyContactSaved'));
-    allowLeave();
     navigation.goBack();
   });
 
@@ -58,7 +45,7 @@ export default function EmergencyContactScreen({
       <Text color="textSecondary">{t('profile.emergencyContactIntro')}</Text>
       <FormTextField
         multiline
-        control={control}
+        control={form.control}
         name="emergencyContact"
         label={t('profile.emergencyContactField')}
         autoCapitalize="words"

@@ -6,15 +6,14 @@ import IconCircle from '@/components/IconCircle';
 import { SYNC_STATE_APPEARANCES } from '@/components/SyncBadge';
 import Text from '@/components/Text';
 import { spacing } from '@/constants/theme';
-import { getSyncState } from '@/domain/syncState';
 import { useFormat } from '@/hooks/useFormat';
-import { useLastSync, useSyncStatus } from '@/hooks/useSync';
+import { useLastSync, useSyncState } from '@/hooks/useSync';
 
 export default function SyncSummaryCard() {
   const { t } = useTranslation();
   const { formatDateTime } = useFormat();
   const { lastSyncedAt } = useLastSync();
-  const state = getSyncState(useSyncStatus());
+  const state = useSyncState();
 
   return (
     <Card style={styles.card}>

@@ -27,15 +27,20 @@ test('dashboard with a returned entry', async ({ phone, capture }) => {
   await capture('dashboard-returned');
 });
 
+test('dashboard of a lead', async ({ phone, capture }) => {
+  await phone.signIn(DEMO_USERS.anna);
+  await capture('dashboard-lead');
+});
+
 test('dashboard without orders', async ({ phone, capture }) => {
   await phone.signIn(DEMO_USERS.emil);
   await capture('dashboard-empty');
 });
 
 test('dashboard before the first load', async ({ phone, t, capture }) => {
-  // A handler that never answers leaves the request pending.
-  await phone.page.route(/\/orders$/, () => undefined);
-  await phone.signIn(DEMO_USERS.jonas);
+  await phone.holdRequests('**/orders');
+  await phone.submitSignIn(DEMO_USERS.jonas);
+  await expect(phone.getByText(t('dashboard.ordersToday'))).toBeVisible();
   await capture('dashboard-loading');
   await phone.goOffline();
   await phone.page.unrouteAll();
@@ -80,7 +85,7 @@ test('sync', async ({ phone, t, capture }) => {
   await saveEmergencyContact('Eva Becker\0');
   await saveEmergencyContact('Eva Becker, 0151 0000009');
   await capture('profile-toast');
-  await phone.advanceClock(1);
+  await expect(phone.getByText(t('profile.emergencyContactSaved'))).toBeHidden();
   await phone.openTab(t('common.tabs.dashboard'));
   await capture('dashboard-refused');
   await phone.goOffline();

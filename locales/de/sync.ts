@@ -4,6 +4,7 @@ export default {
   title: 'Abgleich',
   badge: {
     synced: 'Synchron',
+    loading: 'Lädt',
     pending: 'Wartend {{count}}',
     offline_zero: 'Offline',
     offline_one: 'Offline · {{count}}',
@@ -21,6 +22,10 @@ export default {
       hint: 'Korrigiere, wiederhole oder verwirf die Einträge unten.',
     },
     pending: { title: 'Einträge werden gesendet', hint: 'Du kannst so lange weiterarbeiten.' },
+    loading: {
+      title: 'Deine Daten werden geladen',
+      hint: 'Bleib im Empfang, bis deine Aufträge auf diesem Handy sind.',
+    },
     synced: { title: 'Alles ist gesendet', hint: 'Das Büro hat alle deine Einträge.' },
   },
   lastSynced: 'Letzter Abgleich: {{time}}',

@@ -2,6 +2,7 @@ export default {
   title: 'Sync',
   badge: {
     synced: 'Synced',
+    loading: 'Loading',
     pending: 'Pending {{count}}',
     offline_zero: 'Offline',
     offline_one: 'Offline · {{count}}',
@@ -19,6 +20,10 @@ export default {
       hint: 'Correct, retry or discard the entries below.',
     },
     pending: { title: 'Sending your entries', hint: 'You can keep working in the meantime.' },
+    loading: {
+      title: 'Loading your data',
+      hint: 'Stay in signal until your orders are on this phone.',
+    },
     synced: { title: 'Everything is sent', hint: 'The office has all your entries.' },
   },
   lastSynced: 'Last synced: {{time}}',
