@@ -41,14 +41,14 @@ describe('badge', () => {
     expect(await screen.findByRole('button', { name: label })).toBeOnTheScreen();
   });
 
-  it('shows "Loading" until the first sync has completed', async () => {
+  it('shows "Syncing" until the first sync has completed', async () => {
     const phone = createTestPhone();
     phone.server.on('GET /orders', () => OUTAGE);
     await phone.signIn();
 
     await renderApp(phone);
 
-    expect(await screen.findByRole('button', { name: 'Loading' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Syncing' })).toBeOnTheScreen();
   });
 
   it('shows "Offline" when the socket drops', async () => {

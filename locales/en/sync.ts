@@ -2,7 +2,7 @@ export default {
   title: 'Sync',
   badge: {
     synced: 'Synced',
-    loading: 'Loading',
+    loading: 'Syncing',
     pending: 'Pending {{count}}',
     offline_zero: 'Offline',
     offline_one: 'Offline · {{count}}',
