@@ -29,6 +29,8 @@ from waldtakt.config import get_settings
 POOL_SIZE = 16
 POOL_TIMEOUT_SECONDS = 10
 CONNECT_TIMEOUT_SECONDS = 5
+# The default page cost of 4 models a spinning disk, and makes the planner scan every assignment.
+SESSION_OPTIONS = "-c timezone=UTC -c random_page_cost=1.1"
 
 
 class Base(DeclarativeBase):
@@ -81,7 +83,7 @@ def create_engine() -> AsyncEngine:
         pool_pre_ping=True,
         # Parameters include password hashes and message texts, and errors are logged.
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": SESSION_OPTIONS},
     )
 
 

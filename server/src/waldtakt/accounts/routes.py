@@ -1,5 +1,5 @@
 from fastapi import APIRouter, Request
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from waldtakt.accounts import schemas, service, sessions
 from waldtakt.accounts.dependencies import AuthenticatedUser
@@ -9,6 +9,9 @@ from waldtakt.schemas import EmptyResponse
 from waldtakt.transactions import RequestSession
 
 router = APIRouter(tags=["accounts"])
+
+# Built once, because its aliases take longer to construct than the query takes to run.
+COLLEAGUES_QUERY = service.select_colleagues(bindparam("user_id")).order_by(User.display_name)
 
 
 @router.post("/auth/login")
@@ -55,9 +58,7 @@ async def update_profile(
 async def list_colleagues(
     session: RequestSession, user: AuthenticatedUser
 ) -> list[schemas.Colleague]:
-    colleagues = await session.scalars(
-        service.select_colleagues(user.id).order_by(User.display_name)
-    )
+    colleagues = await session.scalars(COLLEAGUES_QUERY, {"user_id": user.id})
     return [schemas.Colleague.model_validate(colleague) for colleague in colleagues]
 
 
