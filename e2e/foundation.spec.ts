@@ -1,3 +1,5 @@
+import { addMinutes } from '@/domain/calendar';
+
 import { expect, test } from './support';
 
 test("an office order gets an offline timer's 30 minutes, exactly once", async ({
@@ -18,8 +20,8 @@ test("an office order gets an offline timer's 30 minutes, exactly once", async (
 
   await test.step('offline, the timer survives a restart and stops after 30 min', async () => {
     await phone.goOffline();
-    // Times are whole minutes, so the start is far from the next one.
-    await phone.setClock(new Date(new Date().setSeconds(0, 0) - 60 * 60_000));
+    // Times are whole minutes, so the steps below must not cross into the next one.
+    await phone.setClock(new Date(addMinutes(Date.now(), 1)));
     await phone.page.getByRole('button', { name: /^Start timer for/ }).click();
     await expect(phone.getByText('Offline · 1')).toBeVisible();
     await phone.restart();

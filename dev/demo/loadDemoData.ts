@@ -1,10 +1,10 @@
-import { mkdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 
 import { getLocalDate } from '@/domain/calendar';
 import { createApiClient, signIn } from '@/scripts/lib/apiClient';
 import { COMPANY_TIME_ZONE } from '@/scripts/lib/companyTime';
-import { devDirectory, getPythonTool } from '@/scripts/lib/paths';
+import { generateIfChanged } from '@/scripts/lib/generatedFiles';
+import { devDataDirectory, devDirectory, getPythonTool } from '@/scripts/lib/paths';
 import { getCommandOutput } from '@/scripts/lib/processes';
 import { createCliCommand, getApiUrl, type Installation } from '@/scripts/lib/server';
 
@@ -16,8 +16,7 @@ import { DEMO_USERS } from './people';
 import { loadProgress, setFinalStatuses } from './progress';
 
 async function generateFiles(outputDirectory: string): Promise<void> {
-  await mkdir(outputDirectory);
-  await getCommandOutput({
+  await generateIfChanged(outputDirectory, ['dev/demo/files'], {
     executable: getPythonTool('python'),
     args: [path.join(devDirectory, 'demo/files/generate.py'), outputDirectory],
   });
@@ -32,7 +31,7 @@ export async function loadDemoData(
   const apiUrl = getApiUrl(installation);
   const erp = createApiClient(apiUrl, erpKey);
   const today = getLocalDate(now, COMPANY_TIME_ZONE);
-  const filesDirectory = path.join(installation.dataDirectory, 'demo-files');
+  const filesDirectory = path.join(devDataDirectory, 'demo-files');
   await Promise.all([generateFiles(filesDirectory), loadUsers(erp)]);
 
   const context: DemoContext = {
@@ -63,5 +62,4 @@ export async function loadDemoData(
   await erp.put('/erp/users', [
     { personnelNumber: DEMO_USERS.paul.personnelNumber, active: false },
   ]);
-  await rm(filesDirectory, { recursive: true });
 }

@@ -1,5 +1,17 @@
-import { getNodeTool } from './paths';
-import { type Command, type Environment, getCommandOutput } from './processes';
+import path from 'node:path';
+
+import { generateIfChanged } from './generatedFiles';
+import { devDirectory, getNodeTool } from './paths';
+import type { Command, Environment } from './processes';
+
+const BUNDLED_FILE_SOURCES = [
+  'scripts/bundled-files',
+  'assets/overview-map.json',
+  'assets/pdf-viewer',
+  'constants/maps.ts',
+  'domain/mapProjection.ts',
+  'package-lock.json',
+];
 
 /** An Expo CLI command that needs no internet and leaves the project's files unchanged. */
 export function createExpoCommand(
@@ -22,8 +34,9 @@ export function createExpoCommand(
 
 /** Puts the overview tiles and the PDF viewer, which a phone has in its app, into the preview. */
 export async function buildPreviewFiles(): Promise<void> {
-  await getCommandOutput({
+  const outputDirectory = path.join(devDirectory, 'public/bundled');
+  await generateIfChanged(outputDirectory, BUNDLED_FILE_SOURCES, {
     executable: getNodeTool('tsx'),
-    args: ['scripts/bundled-files/build.ts', 'dev/public/bundled'],
+    args: ['scripts/bundled-files/build.ts', outputDirectory],
   });
 }

@@ -38,6 +38,8 @@ function getServerEnvironment(installation: Installation): Environment {
     MAIL_FROM: 'waldtakt@example.org',
     CORS_ORIGINS: installation.corsOrigins.join(','),
     PYTHONUNBUFFERED: '1',
+    // Container images often turn the bytecode cache off, which triples each process's start time.
+    PYTHONDONTWRITEBYTECODE: '',
   };
 }
 
