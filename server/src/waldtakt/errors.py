@@ -107,6 +107,6 @@ def translate_constraint_violations(
     except IntegrityError as error:
         cause = error.orig
         name = cause.diag.constraint_name if isinstance(cause, psycopg.Error) else None
-        if name not in error_by_constraint:
+        if name is None or name not in error_by_constraint:
             raise
         raise ApiError(*error_by_constraint[name]) from error
