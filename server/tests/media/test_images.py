@@ -28,6 +28,15 @@ def test_exif_location_is_removed():
     assert not normalize_content(original).getexif()
 
 
+def test_photo_with_a_damaged_exif_tag_is_still_rotated():
+    # Retypes GPSLatitude (tag 2) from RATIONAL (5) to ASCII (2).
+    original = build_image((64, 48), exif=build_exif(orientation=6))
+    damaged = original.replace(b"\x00\x02\x00\x05", b"\x00\x02\x00\x02", 1)
+
+    assert damaged != original
+    assert normalize_content(damaged).size == (48, 64)
+
+
 def test_xmp_and_comment_are_removed():
     original = build_image(xmp=b"<x>50.808,8.770</x>", comment=b"50.808,8.770")
 

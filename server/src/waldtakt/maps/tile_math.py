@@ -36,21 +36,21 @@ def project_point(lat: float, lng: float) -> tuple[float, float]:
 
 def compute_tile_ranges(areas: Iterable[Bounds], zoom_levels: Iterable[int]) -> set[TileRange]:
     """Return, per area and zoom level, the tiles that cover the area and `MARGIN_M` around it."""
-    rectangles = [_project_with_margin(area) for area in areas]
+    rectangles = [project_with_margin(area) for area in areas]
     return {
-        TileRange(z, *(_compute_tile_index(edge, z) for edge in rectangle))
+        TileRange(z, *(compute_tile_index(edge, z) for edge in rectangle))
         for z in zoom_levels
         for rectangle in rectangles
     }
 
 
-def _project_with_margin(area: Bounds) -> tuple[float, float, float, float]:
+def project_with_margin(area: Bounds) -> tuple[float, float, float, float]:
     left, top = project_point(area.north, area.west)
     right, bottom = project_point(area.south, area.east)
     margin = MARGIN_M / (EQUATOR_LENGTH_M * math.cos(math.radians(area.north)))
     return left - margin, right + margin, top - margin, bottom + margin
 
 
-def _compute_tile_index(coordinate: float, z: int) -> int:
+def compute_tile_index(coordinate: float, z: int) -> int:
     tile_count = 1 << z
     return max(0, min(tile_count - 1, math.floor(coordinate * tile_count)))
