@@ -1,12 +1,14 @@
 import asyncio
 from dataclasses import replace
+from unittest.mock import patch
 
 import httpx
+import psycopg
 import pytest
 
 from tests.factories import PASSWORD, create_user, sign_in
 from tests.servers import get_unused_port, run_server
-from waldtakt.accounts import rate_limits
+from waldtakt.accounts import rate_limits, service
 
 # Documentation addresses. They only label in-process requests.
 WORKER_IP = "192.0.2.1"
@@ -46,6 +48,13 @@ async def test_correct_password_is_refused_after_10_failures(attempt_sign_in, us
 
 async def test_successful_sign_ins_are_not_counted(attempt_sign_in, user):
     assert await attempt_sign_in(WORKER_IP, user, PASSWORD, count=12) == [200] * 12
+
+
+async def test_attempts_during_a_database_outage_are_not_counted(attempt_sign_in, user):
+    with patch.object(service, "verify_credentials", side_effect=psycopg.OperationalError):
+        assert await attempt_sign_in(WORKER_IP, user, PASSWORD, count=10) == [503] * 10
+
+    assert await attempt_sign_in(WORKER_IP, user, PASSWORD) == [200]
 
 
 async def test_outsider_cannot_lock_a_worker_out(attempt_sign_in, user):

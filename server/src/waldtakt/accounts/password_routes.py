@@ -1,7 +1,7 @@
 from fastapi import APIRouter, Request
 
 from waldtakt.accounts import password_page, password_service
-from waldtakt.accounts.dependencies import AccessClaims, AuthenticatedUser
+from waldtakt.accounts.dependencies import AccessClaims, LockedUser
 from waldtakt.accounts.mail_tasks import enqueue_reset_mail
 from waldtakt.accounts.password_schemas import PasswordChange, PasswordResetRequest
 from waldtakt.accounts.rate_limits import limit_password_change, limit_reset_request
@@ -14,7 +14,7 @@ router.include_router(password_page.router)
 
 @router.post("/auth/password")
 async def change_password(
-    session: RequestSession, user: AuthenticatedUser, claims: AccessClaims, body: PasswordChange
+    session: RequestSession, user: LockedUser, claims: AccessClaims, body: PasswordChange
 ) -> EmptyResponse:
     """Change the caller's password and end their other sessions."""
     await limit_password_change(claims.session_id)

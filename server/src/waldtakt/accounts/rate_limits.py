@@ -11,6 +11,7 @@ from uuid import UUID
 
 from fastapi import Request
 
+from waldtakt.errors import ApiError, ErrorCode
 from waldtakt.rate_limiter import RateLimit, add_to_shared_window, enforce_shared_limit
 
 SIGN_IN_PER_ACCOUNT = RateLimit("sign-in-per-account", max_count=10, window_seconds=15 * 60)
@@ -31,15 +32,22 @@ def get_client_network(request: Request) -> str:
 
 @asynccontextmanager
 async def limit_sign_in(request: Request, email: str) -> AsyncIterator[None]:
-    """Count the attempt before it runs, which bounds parallel guesses, and refund a success."""
+    """Limit wrong guesses. Counting first and subtracting afterwards also bounds parallel ones."""
     network = get_client_network(request)
     # The narrower limit comes first, so that one person's retries do not block their network.
     counters = [(SIGN_IN_PER_ACCOUNT, f"{network} {email}"), (SIGN_IN_PER_NETWORK, network)]
     for limit, subject in counters:
         await enforce_shared_limit(limit, subject)
-    yield
-    for limit, subject in counters:
-        await add_to_shared_window(limit, subject, -1)
+    is_wrong_guess = False
+    try:
+        yield
+    except ApiError as error:
+        is_wrong_guess = error.code == ErrorCode.SIGN_IN_FAILED
+        raise
+    finally:
+        if not is_wrong_guess:
+            for limit, subject in counters:
+                await add_to_shared_window(limit, subject, -1)
 
 
 async def limit_reset_request(request: Request, email: str) -> None:

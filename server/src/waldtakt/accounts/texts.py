@@ -81,8 +81,8 @@ PASSWORD_PAGE = {
         saved_title="Passwort gespeichert",
         saved_hint="Öffne die Waldtakt-App und melde dich mit dem neuen Passwort an.",
         expired_title="Dieser Link gilt nicht mehr",
-        expired_hint="Er ist abgelaufen oder wurde schon benutzt. Tippe in der App auf "
-        "„Passwort vergessen“, dann bekommst du einen neuen.",
+        expired_hint="Hast du gerade ein Passwort gespeichert, kannst du dich damit anmelden. "
+        "Sonst bekommst du in der App über „Passwort vergessen“ einen neuen Link.",
     ),
     "en": PageText(
         title="Set your password",
@@ -96,7 +96,7 @@ PASSWORD_PAGE = {
         saved_title="Password saved",
         saved_hint="Open the Waldtakt app and sign in with your new password.",
         expired_title="This link is no longer valid",
-        expired_hint="It has expired or was already used. Tap “Forgot password” in the app "
-        "to get a new one.",
+        expired_hint="If you have just saved a password, you can sign in with it. "
+        "Otherwise tap “Forgot password” in the app to get a new link.",
     ),
 }
