@@ -1,5 +1,7 @@
 """Builders of small office files."""
 
+import csv
+import io
 import json
 import sqlite3
 from contextlib import closing
@@ -7,6 +9,7 @@ from contextlib import closing
 import openpyxl
 import pyogrio
 import shapely
+from PIL import Image
 
 PNG = b"\x89PNG\r\n\x1a\n"
 
@@ -71,3 +74,14 @@ def write_mbtiles(directory, tiles, attribution=None):
         connection.execute("INSERT INTO metadata VALUES ('attribution', ?)", [attribution])
         connection.executemany("INSERT INTO tiles VALUES (?, ?, ?, ?)", tiles)
     return path
+
+
+def build_jpeg():
+    buffer = io.BytesIO()
+    Image.new("RGB", (8, 8)).save(buffer, "JPEG")
+    return buffer.getvalue()
+
+
+def read_exported_csv(path):
+    with path.open(encoding="utf-8-sig", newline="") as file:
+        return list(csv.DictReader(file, delimiter=";"))

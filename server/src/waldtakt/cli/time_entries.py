@@ -14,7 +14,7 @@ from waldtakt.erp import time_entries
 from waldtakt.erp.accounts import get_user
 from waldtakt.erp.periods import ALL_DATES, Period
 from waldtakt.erp.schemas import ErpTimeEntry
-from waldtakt.schemas import Name
+from waldtakt.schemas import Name, check_year
 from waldtakt.timesheets import closeout, review
 from waldtakt.timesheets.actor import Actor
 from waldtakt.timesheets.models import TimeEntry, TimeEntryStatus
@@ -130,10 +130,14 @@ def return_entries(
 
 
 def parse_end(text: str) -> datetime:
+    format_error = typer.BadParameter(f"{text!r} is not a time such as '2027-01-11 16:00'")
     try:
-        end = datetime.fromisoformat(text)
+        end = check_year(datetime.fromisoformat(text))
     except ValueError:
-        raise typer.BadParameter(f"{text!r} is not a time such as '2027-01-11 16:00'") from None
+        raise format_error from None
+    # A bare date would be read as midnight.
+    if ":" not in text:
+        raise format_error
     if end.tzinfo is not None:
         return end
     first, second = (end.replace(tzinfo=get_settings().time_zone, fold=fold) for fold in (0, 1))

@@ -106,6 +106,7 @@ def test_every_bad_cell_is_listed_with_file_row_and_column(tmp_path):
         ("Nummer;number\n1;2", "column Nummer occurs 2 times"),
         ("Nummer,Titel\n1,Süd, unten", "row 2, column 3: 'unten' lies beyond the last column"),
         ('Nummer;Titel\n1;"Süd\n2;Nord\n', "row 2: a quotation mark is not closed"),
+        ("Nummer;Titel\n" + "1;Nordhang\n" * 20 + "2;S\0", r"row 22, .* character U\+0000"),
         ("Nummer;Titel\n1;#NV", "spreadsheet error #NV"),
     ],
 )

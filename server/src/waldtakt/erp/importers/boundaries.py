@@ -22,8 +22,8 @@ from waldtakt.erp.schemas import ErpOrderUpsert
 from waldtakt.erp.upserts import UpsertResult
 from waldtakt.orders.models import Order
 
-# About 10 cm.
-COORDINATE_DECIMALS = 6
+# About 1 cm.
+COORDINATE_DECIMALS = 7
 EXAMPLE_KEY_COUNT = 5
 
 

@@ -39,9 +39,11 @@ class RescuePointOptions:
 
 
 def read_rescue_points(path: Path, options: RescuePointOptions) -> list[RescuePoint]:
-    if path.suffix.lower() in CSV_SUFFIXES + XLSX_SUFFIXES:
-        return _read_from_table(path, options)
-    return _read_from_geodata(path, options)
+    is_table = path.suffix.lower() in CSV_SUFFIXES + XLSX_SUFFIXES
+    points = _read_from_table(path, options) if is_table else _read_from_geodata(path, options)
+    if options.description_field and not any(point.description for point in points):
+        raise build_file_error(path, f"field {options.description_field} is missing or empty")
+    return points
 
 
 def _choose_names(option: str | None, *defaults: str) -> list[str]:

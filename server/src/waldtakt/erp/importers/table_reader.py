@@ -13,6 +13,7 @@ from waldtakt.erp.importers.sheets import Cells, Sheet, open_sheets
 MAX_ROW_COUNT = 100_000
 HEADER_SEARCH_ROW_COUNT = 30
 SPREADSHEET_ERROR = re.compile(r"#(N/A|NV|NAME\?|(DIV/0|REF|BEZUG|VALUE|WERT|NUM|ZAHL|NULL)!)")
+CONTROL_CHARACTER = re.compile(r"[\x00-\x08\x0e-\x1f]")
 UNIT_SUFFIX = re.compile(r"\s*[(\[](m³|m3|fm|efm|ha|min)[)\]]$")
 TRANSLITERATION = str.maketrans({"ä": "ae", "ö": "oe", "ü": "ue", "ß": "ss"})
 
@@ -182,4 +183,6 @@ def _parse_row(table: Table, header: _Header, row_number: int, cells: Cells) -> 
 def _parse_cell(column: Column, cell: CellValue) -> object:
     if isinstance(cell, str) and SPREADSHEET_ERROR.fullmatch(cell):
         raise ValueError(f"the cell holds the spreadsheet error {cell}")
+    if isinstance(cell, str) and (match := CONTROL_CHARACTER.search(cell)):
+        raise ValueError(f"the cell holds the control character U+{ord(match[0]):04X}")
     return column.parse(cell)
