@@ -27,12 +27,15 @@ import {
   migrateDatabase,
 } from './lib/server';
 
+/** uvicorn logs every request and socket connection, which would bury mails and errors. */
+const ROUTINE_LOG_PATTERN = /^INFO: /;
+
 const processes: RunningProcess[] = [];
 let isStopping = false;
 
 function startService(name: string, command: Command): RunningProcess {
   const service = startProcess(name, command, (_, line) => {
-    if (!isStopping) console.log(`${name.padEnd(7)} | ${line}`);
+    if (!isStopping && !ROUTINE_LOG_PATTERN.test(line)) console.log(`${name.padEnd(7)} | ${line}`);
   });
   processes.push(service);
   return service;
@@ -71,10 +74,7 @@ async function startServer(installation: Installation, shouldReset: boolean): Pr
   await migrateDatabase(installation);
 
   // A phone reaches the API over the local network.
-  const api = startService(
-    'api',
-    createApiCommand(installation, { host: '0.0.0.0', hasAccessLog: false }),
-  );
+  const api = startService('api', createApiCommand(installation, { host: '0.0.0.0' }));
   startService('worker', createWorkerCommand(installation));
   startService('beat', createBeatCommand(installation));
   startService('mail', createMailSinkCommand(installation));

@@ -63,11 +63,10 @@ export function createCliCommand(installation: Installation, args: string[]): Co
 
 export function createApiCommand(
   installation: Installation,
-  { host = '127.0.0.1', workerCount = 1, hasAccessLog = true } = {},
+  { host = '127.0.0.1', workerCount = 1 } = {},
 ): Command {
   const port = String(installation.apiPort);
   const options = ['--host', host, '--port', port, '--workers', String(workerCount)];
-  if (!hasAccessLog) options.push('--no-access-log');
   return createCliCommand(installation, ['serve', ...options]);
 }
 
