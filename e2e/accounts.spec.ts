@@ -1,4 +1,5 @@
 import { expect, test, type Phone } from './support';
+import { pickOption } from './support/actionSheet';
 
 const NEW_PASSWORD = 'Polterplatz-2027';
 const INACTIVE_TEXT = 'Account inactive – contact your office';
@@ -158,7 +159,7 @@ test('a language chosen offline applies at once, survives a restart and reaches 
   await phone.openTab('Profile');
 
   await phone.page.getByRole('button', { name: 'Language' }).click();
-  await phone.page.getByRole('button', { name: 'Deutsch' }).click();
+  await pickOption(phone.page, 'Deutsch');
 
   await expect(phone.getByText('Notfallkontakt')).toBeVisible();
   await phone.restart();
