@@ -9,8 +9,8 @@ from datetime import timedelta
 from uuid import UUID
 
 from celery.canvas import Signature
+from celery.exceptions import OperationalError
 from fastapi_mail import MessageSchema
-from kombu.exceptions import OperationalError
 from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
