@@ -1,4 +1,9 @@
-import { buildInstant, buildInterval, buildTimeEntry, buildTimer } from '@/dev/testing/factories/time';
+import {
+  buildInstant,
+  buildInterval,
+  buildTimeEntry,
+  buildTimer,
+} from '@/dev/testing/factories/time';
 import { createRepairChange, findRepair, getEntryChanges } from '@/domain/timeEdits';
 
 /** The first change is the refused one. */
@@ -15,7 +20,11 @@ const input = {
   breakMin: 0,
 };
 const timer = buildTimer();
-const stop = { action: 'stop', entry: timer, changes: { ...buildInterval('08:00', '12:00'), breakMin: 30 } };
+const stop = {
+  action: 'stop',
+  entry: timer,
+  changes: { ...buildInterval('08:00', '12:00'), breakMin: 30 },
+};
 const STORED = { isMissing: false, spareId: 'spare' };
 
 test('an edit names only the fields that changed, whatever the format of the instants', () => {
@@ -26,7 +35,11 @@ test('an edit names only the fields that changed, whatever the format of the ins
 
 describe('findRepair', () => {
   test("folds a timer's break and stop into its refused start", () => {
-    const breakStart = { action: 'update', entry: timer, changes: { breakStartedAt: buildInstant('11:30') } };
+    const breakStart = {
+      action: 'update',
+      entry: timer,
+      changes: { breakStartedAt: buildInstant('11:30') },
+    };
     const queue = buildQueue({ action: 'create', entry: timer }, breakStart, stop);
 
     expect(findRepair('item-0', [], queue)).toMatchObject({
@@ -50,7 +63,10 @@ describe('findRepair', () => {
       { action: 'update', entry, changes: { start: buildInstant('08:30') } },
     );
 
-    expect(findRepair('item-0', [], queue)).toMatchObject({ entry: { durationMin: 240 }, supersededItemIds: [] });
+    expect(findRepair('item-0', [], queue)).toMatchObject({
+      entry: { durationMin: 240 },
+      supersededItemIds: [],
+    });
   });
 
   test('finds nothing for an item that is only waiting', () => {
@@ -66,13 +82,19 @@ describe('createRepairChange', () => {
   });
 
   test('keeps a corrected stop a stop', () => {
-    expect(createRepairChange(stop, timer, input, STORED)).toMatchObject({ action: 'stop', changes: { end: input.end } });
+    expect(createRepairChange(stop, timer, input, STORED)).toMatchObject({
+      action: 'stop',
+      changes: { end: input.end },
+    });
   });
 
   test('sends a stop with another order as an edit that sets the end', () => {
     const change = createRepairChange(stop, timer, { ...input, orderId: 'order-2' }, STORED);
 
-    expect(change).toMatchObject({ action: 'update', changes: { orderId: 'order-2', end: input.end } });
+    expect(change).toMatchObject({
+      action: 'update',
+      changes: { orderId: 'order-2', end: input.end },
+    });
   });
 
   test('books an edit of a deleted entry as a new entry', () => {

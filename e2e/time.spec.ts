@@ -1,11 +1,22 @@
 import { toCompanyDate } from '@/scripts/lib/companyTime';
 
 import { expect, test } from './support';
-import { createWorker, getButton, MONDAY, pickValue, START_TIME, TODAY, TUESDAY } from './support/time';
+import {
+  createWorker,
+  getButton,
+  MONDAY,
+  pickValue,
+  START_TIME,
+  TODAY,
+  TUESDAY,
+} from './support/time';
 
 test.use({ startTime: START_TIME });
 
-test('an entry from 11:00 to 13:00 is refused beside one from 08:00 to 12:00', async ({ office, phone }) => {
+test('an entry from 11:00 to 13:00 is refused beside one from 08:00 to 12:00', async ({
+  office,
+  phone,
+}) => {
   const worker = await createWorker(office);
   await worker.bookEntry(TODAY, '08:00', '12:00');
   await phone.signIn(worker.user);
@@ -37,7 +48,10 @@ test('a submitted entry has only read-only fields', async ({ office, phone }) =>
   await expect(getButton(phone, /^(Save|Delete)$/)).toHaveCount(0);
 });
 
-test('five days booked and submitted offline arrive as 2,400 submitted minutes', async ({ office, phone }) => {
+test('five days booked and submitted offline arrive as 2,400 submitted minutes', async ({
+  office,
+  phone,
+}) => {
   const worker = await createWorker(office);
   await worker.bookEntry('2026-11-13', '07:00', '15:30', { breakMin: 30 });
   await phone.signIn(worker.user);
@@ -59,11 +73,16 @@ test('five days booked and submitted offline arrive as 2,400 submitted minutes',
   await phone.goOnline();
   await phone.waitUntilSynced();
 
-  const submittedEntries = (await worker.listEntries()).filter(({ status }) => status === 'submitted');
+  const submittedEntries = (await worker.listEntries()).filter(
+    ({ status }) => status === 'submitted',
+  );
   expect(submittedEntries.map(({ durationMin }) => durationMin)).toEqual([480, 480, 480, 480, 480]);
 });
 
-test('machine time inside a work entry splits it and keeps the break once', async ({ office, phone }) => {
+test('machine time inside a work entry splits it and keeps the break once', async ({
+  office,
+  phone,
+}) => {
   const worker = await createWorker(office);
   const machine = await office.createMachine();
   await worker.bookEntry(TODAY, '06:00', '16:00', { breakMin: 45 });
@@ -102,7 +121,10 @@ test('an edit moves an entry to another week, where it counts once', async ({ of
   await expect(phone.page.getByLabel('Total: 0:00')).toBeVisible();
 });
 
-test('a refused entry is corrected from the Sync screen and then submitted', async ({ office, phone }) => {
+test('a refused entry is corrected from the Sync screen and then submitted', async ({
+  office,
+  phone,
+}) => {
   const worker = await createWorker(office);
   await worker.bookEntry(TUESDAY, '08:00', '12:00');
   await phone.signIn(worker.user);
@@ -139,12 +161,17 @@ test.describe('from the Dashboard', () => {
     await getButton(phone, 'Add time').click();
     await getButton(phone, 'Save').click();
 
-    await expect.poll(worker.listEntries).toMatchObject([{ durationMin: 480 }, { durationMin: 480 }]);
+    await expect
+      .poll(worker.listEntries)
+      .toMatchObject([{ durationMin: 480 }, { durationMin: 480 }]);
     const [, copy] = await worker.listEntries();
     expect(new Date(copy.start)).toEqual(toCompanyDate(TODAY, '07:00'));
   });
 
-  test('three taps book a day like a previous one with several entries', async ({ office, phone }) => {
+  test('three taps book a day like a previous one with several entries', async ({
+    office,
+    phone,
+  }) => {
     const worker = await createWorker(office);
     await worker.bookEntry(TUESDAY, '07:00', '12:00');
     await worker.bookEntry(TUESDAY, '12:30', '15:30');
@@ -154,7 +181,9 @@ test.describe('from the Dashboard', () => {
     await getButton(phone, 'Add time').click();
     await getButton(phone, /^Book the same as Tuesday/).click();
 
-    await expect.poll(worker.listEntries).toMatchObject([300, 180, 300, 180].map((durationMin) => ({ durationMin })));
+    await expect
+      .poll(worker.listEntries)
+      .toMatchObject([300, 180, 300, 180].map((durationMin) => ({ durationMin })));
   });
 
   test('three taps submit the week', async ({ office, phone }) => {

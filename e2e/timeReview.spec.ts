@@ -3,7 +3,11 @@ import { createWorker, getButton, MONDAY, START_TIME, TUESDAY } from './support/
 
 test.use({ startTime: START_TIME });
 
-test('an entry goes from draft through returned to approved, live on both phones', async ({ office, phone, openPhone }) => {
+test('an entry goes from draft through returned to approved, live on both phones', async ({
+  office,
+  phone,
+  openPhone,
+}) => {
   const worker = await createWorker(office);
   const lead = await office.createUser({ role: 'lead', displayName: 'Anna Keller' });
   await worker.bookEntry(TUESDAY, '07:00', '15:30');
@@ -45,7 +49,10 @@ test('an entry goes from draft through returned to approved, live on both phones
   expect(await worker.listEntries()).toMatchObject([{ status: 'approved', durationMin: 480 }]);
 });
 
-test("two taps from the Dashboard approve one person's previous week", async ({ office, phone }) => {
+test("two taps from the Dashboard approve one person's previous week", async ({
+  office,
+  phone,
+}) => {
   const worker = await createWorker(office);
   const entry = await worker.bookEntry('2026-11-13', '07:00', '12:00');
   await worker.submitEntries([entry], '2026-W46');
@@ -59,12 +66,17 @@ test("two taps from the Dashboard approve one person's previous week", async ({ 
 
 test('a lead approves one entry and leaves the other waiting', async ({ office, phone }) => {
   const worker = await createWorker(office);
-  await worker.submitEntries([await worker.bookEntry(MONDAY, '07:00', '12:00'), await worker.bookEntry(TUESDAY, '07:00', '12:00')]);
+  await worker.submitEntries([
+    await worker.bookEntry(MONDAY, '07:00', '12:00'),
+    await worker.bookEntry(TUESDAY, '07:00', '12:00'),
+  ]);
   await phone.signIn(await office.createUser({ role: 'lead', displayName: 'Anna Keller' }));
 
   await getButton(phone, /^Team time/).click();
   await getButton(phone, /^Jonas Becker/).click();
   await getButton(phone, /^Approve: Mon/).click();
 
-  await expect.poll(worker.listEntries).toMatchObject([{ status: 'approved' }, { status: 'submitted' }]);
+  await expect
+    .poll(worker.listEntries)
+    .toMatchObject([{ status: 'approved' }, { status: 'submitted' }]);
 });

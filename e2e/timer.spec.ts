@@ -5,7 +5,10 @@ import { createWorker, getButton, pickValue, START_TIME, TODAY, TUESDAY } from '
 
 test.use({ startTime: START_TIME });
 
-test('a timer of 30 min books a draft Work entry and starts the open order', async ({ office, phone }) => {
+test('a timer of 30 min books a draft Work entry and starts the open order', async ({
+  office,
+  phone,
+}) => {
   const worker = await createWorker(office);
   await phone.signIn(worker.user);
 
@@ -15,12 +18,17 @@ test('a timer of 30 min books a draft Work entry and starts the open order', asy
   await phone.setClock(toCompanyDate(TODAY, '16:30'));
   await getButton(phone, 'Stop').click();
 
-  await expect.poll(worker.listEntries).toMatchObject([{ type: 'work', status: 'draft', durationMin: 30 }]);
+  await expect
+    .poll(worker.listEntries)
+    .toMatchObject([{ type: 'work', status: 'draft', durationMin: 30 }]);
   await expect(phone.getByText('In progress')).toBeVisible();
   expect(await office.getOrder(worker.order.id)).toMatchObject({ status: 'in_progress' });
 });
 
-test("one tap on the Dashboard starts the last order's timer, and one stops it", async ({ office, phone }) => {
+test("one tap on the Dashboard starts the last order's timer, and one stops it", async ({
+  office,
+  phone,
+}) => {
   const worker = await createWorker(office);
   await worker.bookEntry(TUESDAY, '07:00', '12:00');
   await phone.signIn(worker.user);
@@ -30,7 +38,9 @@ test("one tap on the Dashboard starts the last order's timer, and one stops it",
   await phone.setClock(toCompanyDate(TODAY, '17:00'));
   await getButton(phone, 'Stop').click();
 
-  await expect.poll(worker.listEntries).toMatchObject([{ durationMin: 300 }, { orderId: worker.order.id, durationMin: 60 }]);
+  await expect
+    .poll(worker.listEntries)
+    .toMatchObject([{ durationMin: 300 }, { orderId: worker.order.id, durationMin: 60 }]);
 });
 
 test('a double tap on Start leaves one running timer', async ({ office, phone }) => {
@@ -42,13 +52,19 @@ test('a double tap on Start leaves one running timer', async ({ office, phone })
   // Stop appears where this button is.
   await getButton(phone, `Start timer: ${machine.name}`).dblclick({ delay: 60 });
 
-  await expect.poll(() => worker.api.get('/time-entries/running')).toMatchObject({ machineId: machine.id });
+  await expect
+    .poll(() => worker.api.get('/time-entries/running'))
+    .toMatchObject({ machineId: machine.id });
   await expect(getButton(phone, 'Stop')).toBeVisible();
 });
 
 test('a break and a switch to another order book every minute once', async ({ office, phone }) => {
   const worker = await createWorker(office);
-  const planting = await office.createOrder({ title: 'Oak planting', dueDate: TODAY, assignees: [worker.user] });
+  const planting = await office.createOrder({
+    title: 'Oak planting',
+    dueDate: TODAY,
+    assignees: [worker.user],
+  });
   await worker.bookEntry(TODAY, '07:00', null);
   await phone.signIn(worker.user);
   await phone.goOffline();
@@ -70,7 +86,10 @@ test('a break and a switch to another order book every minute once', async ({ of
   ]);
 });
 
-test('a timer left running since Friday 06:00 is corrected to 555 min', async ({ office, phone }) => {
+test('a timer left running since Friday 06:00 is corrected to 555 min', async ({
+  office,
+  phone,
+}) => {
   const worker = await createWorker(office);
   await worker.bookEntry('2026-11-13', '06:00', null);
   await phone.signIn(worker.user);
@@ -84,7 +103,10 @@ test('a timer left running since Friday 06:00 is corrected to 555 min', async ({
   await expect.poll(worker.listEntries).toMatchObject([{ durationMin: 555 }]);
 });
 
-test('stopping a timer that another device has stopped becomes a notice with the values', async ({ office, phone }) => {
+test('stopping a timer that another device has stopped becomes a notice with the values', async ({
+  office,
+  phone,
+}) => {
   const worker = await createWorker(office);
   const timer = await worker.bookEntry(TODAY, '07:00', null);
   await phone.signIn(worker.user);
@@ -102,7 +124,10 @@ test('stopping a timer that another device has stopped becomes a notice with the
   expect(await worker.listEntries()).toMatchObject([{ durationMin: 300 }]);
 });
 
-test("an offline timer that another device's timer displaces is saved as an entry", async ({ office, phone }) => {
+test("an offline timer that another device's timer displaces is saved as an entry", async ({
+  office,
+  phone,
+}) => {
   const worker = await createWorker(office);
   await phone.signIn(worker.user);
   await phone.goOffline();
@@ -123,7 +148,9 @@ test("an offline timer that another device's timer displaces is saved as an entr
   await getButton(phone, 'Save').click();
   await phone.waitUntilSynced();
 
-  expect(await worker.listEntries()).toContainEqual(expect.objectContaining({ durationMin: 270, breakMin: 30 }));
+  expect(await worker.listEntries()).toContainEqual(
+    expect.objectContaining({ durationMin: 270, breakMin: 30 }),
+  );
   expect(await worker.api.get('/time-entries/running')).toMatchObject({ id: otherTimer.id });
 });
 

@@ -15,7 +15,12 @@ afterEach(() => jest.useRealTimers());
 async function renderReview(entries) {
   const phone = await createTimePhone({ user: buildUser({ role: 'lead' }) });
   const user = buildColleague({ id: 'user-tom', displayName: 'Tom Schulz', role: 'worker' });
-  const member = { user, entries, lastSyncedAt: buildInstant('17:02', '2027-01-07'), previousWorkEnd: null };
+  const member = {
+    user,
+    entries,
+    lastSyncedAt: buildInstant('17:02', '2027-01-07'),
+    previousWorkEnd: null,
+  };
   phone.server.on('GET /team/time', ({ params }) => (params.week === '2027-W02' ? [member] : []));
   await renderApp(phone);
   await pressButton(/Team time/);
@@ -44,7 +49,9 @@ test('"Approve all" sends the submitted entries and not the drafts', async () =>
 
   await pressButton('Approve all: Tom Schulz');
 
-  expect(server.getRequests('POST /team/time/approve')).toMatchObject([{ body: { entryIds: [submittedEntry.id] } }]);
+  expect(server.getRequests('POST /team/time/approve')).toMatchObject([
+    { body: { entryIds: [submittedEntry.id] } },
+  ]);
 });
 
 test('returning without a comment is refused beside the field', async () => {

@@ -1,12 +1,25 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createErrorResponse } from '@/dev/testing/adapters/stubServer';
-import { buildInstant, buildInterval, buildTimeEntry, buildTimer } from '@/dev/testing/factories/time';
+import {
+  buildInstant,
+  buildInterval,
+  buildTimeEntry,
+  buildTimer,
+} from '@/dev/testing/factories/time';
 import { fillField, pressButton } from '@/dev/testing/interactions';
 import { renderApp } from '@/dev/testing/renderApp';
-import { createTimePhone, getQueuedPayloads, pickValue, stubTimeEntries } from '@/dev/testing/timePhone';
+import {
+  createTimePhone,
+  getQueuedPayloads,
+  pickValue,
+  stubTimeEntries,
+} from '@/dev/testing/timePhone';
 
-const fridayEntry = buildTimeEntry({ ...buildInterval('07:00', '15:30', '2027-01-08'), breakMin: 30 });
+const fridayEntry = buildTimeEntry({
+  ...buildInterval('07:00', '15:30', '2027-01-08'),
+  breakMin: 30,
+});
 
 beforeEach(() => jest.useFakeTimers({ now: new Date(buildInstant('16:00')), advanceTimers: true }));
 afterEach(() => jest.useRealTimers());
@@ -33,7 +46,11 @@ describe('the week', () => {
   test('shows work and machine totals', async () => {
     await renderOfflineWeek([
       buildTimeEntry(buildInterval('07:00', '08:30')),
-      buildTimeEntry({ ...buildInterval('09:00', '13:00'), type: 'machine', machineId: 'machine-1' }),
+      buildTimeEntry({
+        ...buildInterval('09:00', '13:00'),
+        type: 'machine',
+        machineId: 'machine-1',
+      }),
     ]);
 
     for (const label of ['Work: 1:30', 'Machine: 4:00', 'Total: 5:30', 'Monday: 5:30']) {
@@ -73,7 +90,9 @@ describe('the week', () => {
   test('lists a refused entry and leaves it out of the total', async () => {
     const phone = await createTimePhone({ entries: [buildTimeEntry()] });
     phone.server.on('POST /time-entries', () => createErrorResponse(409, 'time_entry_overlap'));
-    await phone.getUser().outbox.enqueue('time.change', { action: 'create', entry: buildTimeEntry() });
+    await phone
+      .getUser()
+      .outbox.enqueue('time.change', { action: 'create', entry: buildTimeEntry() });
     await phone.getUser().sync.run();
 
     await renderWeek(phone);
@@ -93,7 +112,9 @@ describe('submitting', () => {
     await pressButton('Submit week');
     await pressButton('Submit');
 
-    expect(getQueuedPayloads(phone)).toEqual([{ action: 'submit', week: '2027-W02', entryIds: [draft.id, returned.id] }]);
+    expect(getQueuedPayloads(phone)).toEqual([
+      { action: 'submit', week: '2027-W02', entryIds: [draft.id, returned.id] },
+    ]);
   });
 
   test('says that a running timer is skipped', async () => {
@@ -184,7 +205,9 @@ describe('a stored entry', () => {
 
     await pressButton(/08:00–12:00/);
 
-    expect(screen.getByRole('button', { name: 'Order: 2027-014 · Oak planting' })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: 'Order: 2027-014 · Oak planting' }),
+    ).toBeOnTheScreen();
   });
 
   test('queues nothing when it is saved unchanged', async () => {

@@ -3,7 +3,12 @@ import { ActionSheetIOS } from 'react-native';
 
 import { TIMER_COOLDOWN_MS } from '@/constants/time';
 import { buildOrder } from '@/dev/testing/factories/orders';
-import { buildInstant, buildInterval, buildTimeEntry, buildTimer } from '@/dev/testing/factories/time';
+import {
+  buildInstant,
+  buildInterval,
+  buildTimeEntry,
+  buildTimer,
+} from '@/dev/testing/factories/time';
 import { pressButton } from '@/dev/testing/interactions';
 import { renderApp } from '@/dev/testing/renderApp';
 import { createTimePhone, getQueuedPayloads, pickValue } from '@/dev/testing/timePhone';
@@ -12,7 +17,9 @@ import * as RunningTimerModule from './timer/RunningTimer';
 
 const fridayEntry = buildTimeEntry(buildInterval('07:00', '12:00', '2027-01-08'));
 
-beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-11T12:00:20+01:00'), advanceTimers: true }));
+beforeEach(() =>
+  jest.useFakeTimers({ now: new Date('2027-01-11T12:00:20+01:00'), advanceTimers: true }),
+);
 afterEach(() => {
   jest.useRealTimers();
   jest.restoreAllMocks();
@@ -77,28 +84,41 @@ test('Resume adds the minutes of the break', async () => {
 
   await pressButton('Resume');
 
-  expect(getQueuedPayloads(phone)).toMatchObject([{ changes: { breakMin: 30, breakStartedAt: null } }]);
+  expect(getQueuedPayloads(phone)).toMatchObject([
+    { changes: { breakMin: 30, breakStartedAt: null } },
+  ]);
 });
 
 test('changing to a machine stops the timer and starts one in the same minute', async () => {
   const phone = await renderOffline({ entries: [buildTimer({ type: 'work' })] });
-  jest.spyOn(ActionSheetIOS, 'showActionSheetWithOptions').mockImplementation(({ options }, pick) => pick(options.indexOf('Harvester 1')));
+  jest
+    .spyOn(ActionSheetIOS, 'showActionSheetWithOptions')
+    .mockImplementation(({ options }, pick) => pick(options.indexOf('Harvester 1')));
 
   await pressButton('Work, change');
 
   expect(getQueuedPayloads(phone)).toMatchObject([
     { action: 'stop', changes: { end: buildInstant('12:00') } },
-    { action: 'create', entry: { start: buildInstant('12:00'), type: 'machine', machineId: 'machine-1' } },
+    {
+      action: 'create',
+      entry: { start: buildInstant('12:00'), type: 'machine', machineId: 'machine-1' },
+    },
   ]);
 });
 
 test('a timer on a paused order offers to resume the order', async () => {
-  const phone = await renderOffline({ entries: [fridayEntry], orders: [buildOrder({ status: 'paused' })] });
+  const phone = await renderOffline({
+    entries: [fridayEntry],
+    orders: [buildOrder({ status: 'paused' })],
+  });
 
   await pressButton('Start timer: Work');
   await pressButton('Resume order');
 
-  expect(getQueuedPayloads(phone)).toMatchObject([{ action: 'create' }, { changes: { status: 'in_progress' } }]);
+  expect(getQueuedPayloads(phone)).toMatchObject([
+    { action: 'create' },
+    { changes: { status: 'in_progress' } },
+  ]);
 });
 
 test('a stop that cannot be stored is reported, and the timer runs on', async () => {
@@ -149,7 +169,9 @@ describe('a stop that overlaps an entry', () => {
     await pickValue('End', '11:00');
     await pressButton('Stop and save');
 
-    expect(getQueuedPayloads(phone)).toMatchObject([{ action: 'stop', changes: buildInterval('08:00', '11:00') }]);
+    expect(getQueuedPayloads(phone)).toMatchObject([
+      { action: 'stop', changes: buildInterval('08:00', '11:00') },
+    ]);
   });
 
   test('can be discarded, which leaves no entry', async () => {
@@ -159,6 +181,8 @@ describe('a stop that overlaps an entry', () => {
     await pressButton('Discard timer');
     await pressButton('Discard');
 
-    expect(getQueuedPayloads(phone)).toMatchObject([{ action: 'stop', changes: buildInterval('08:00', '08:00') }]);
+    expect(getQueuedPayloads(phone)).toMatchObject([
+      { action: 'stop', changes: buildInterval('08:00', '08:00') },
+    ]);
   });
 });

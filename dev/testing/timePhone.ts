@@ -18,7 +18,9 @@ export function stubTimeEntries({ server }: TestPhone, entries: TimeEntry[]): vo
     entries.filter(({ start, end }) => end && getWeek(start, TIME_ZONE) === params.week),
   );
   server.on('GET /time-entries/running', () => entries.find(({ end }) => !end) ?? null);
-  server.on('GET /time-entries/returned', () => entries.filter(({ status }) => status === 'returned'));
+  server.on('GET /time-entries/returned', () =>
+    entries.filter(({ status }) => status === 'returned'),
+  );
 }
 
 /** A signed-in phone with an active order, a machine and `entries`. */
@@ -32,7 +34,10 @@ export async function createTimePhone(options: Options = {}): Promise<TestPhone>
 }
 
 export function getQueuedPayloads(phone: TestPhone): unknown[] {
-  return phone.getUser().outbox.store.getState().items.map((item) => item.payload);
+  return phone
+    .getUser()
+    .outbox.store.getState()
+    .items.map((item) => item.payload);
 }
 
 export async function pickValue(label: string, value: string): Promise<void> {

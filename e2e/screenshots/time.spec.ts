@@ -91,7 +91,11 @@ test('refused entry', async ({ phone, t, capture }) => {
   await phone.context.route('**/time-entries', (route) =>
     route.fulfill({
       status: 409,
-      headers: { 'Waldtakt-Api': '1', 'Access-Control-Allow-Origin': '*', 'Access-Control-Expose-Headers': '*' },
+      headers: {
+        'Waldtakt-Api': '1',
+        'Access-Control-Allow-Origin': '*',
+        'Access-Control-Expose-Headers': '*',
+      },
       json: { code: 'time_entry_overlap', detail: '' },
     }),
   );

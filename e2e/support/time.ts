@@ -22,7 +22,12 @@ export async function createWorker(office: Office, fields: Partial<Schemas['ErpU
   const order = await office.createOrder({ assignees: [user], dueDate: TODAY });
   const api: UserClient = await office.signInAs(user);
 
-  function bookEntry(date: LocalDate, start: LocalTime, end: LocalTime | null, entryFields: EntryFields = {}) {
+  function bookEntry(
+    date: LocalDate,
+    start: LocalTime,
+    end: LocalTime | null,
+    entryFields: EntryFields = {},
+  ) {
     return api.post<Schemas['TimeEntry']>('/time-entries', {
       id: crypto.randomUUID(),
       orderId: order.id,
@@ -35,10 +40,21 @@ export async function createWorker(office: Office, fields: Partial<Schemas['ErpU
 
   function submitEntries(entries: { id: string }[], week = WEEK) {
     const entryIds = entries.map(({ id }) => id);
-    return api.post('/time-entries/submit-week', { mutationId: crypto.randomUUID(), week, entryIds });
+    return api.post('/time-entries/submit-week', {
+      mutationId: crypto.randomUUID(),
+      week,
+      entryIds,
+    });
   }
 
-  return { user, order, api, bookEntry, submitEntries, listEntries: () => office.listTimeEntries(user) };
+  return {
+    user,
+    order,
+    api,
+    bookEntry,
+    submitEntries,
+    listEntries: () => office.listTimeEntries(user),
+  };
 }
 
 /** The last match, which is the topmost one when a sheet or dialog is open. */
@@ -47,7 +63,12 @@ export function getButton(phone: Phone, name: string | RegExp): Locator {
 }
 
 /** Sets a date or time field through the preview's picker. */
-export async function pickValue(phone: Phone, label: string, value: string, doneLabel = 'Done'): Promise<void> {
+export async function pickValue(
+  phone: Phone,
+  label: string,
+  value: string,
+  doneLabel = 'Done',
+): Promise<void> {
   await getButton(phone, new RegExp(`^${label}: `)).click();
   const picker = phone.page.getByRole('dialog', { name: label, exact: true });
   await picker.locator('input').fill(value);

@@ -11,7 +11,12 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: jest.fn(() => null),
   DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }));
-jest.mock('@/components/Sheet', () => ({ children }) => children);
+jest.mock(
+  '@/components/Sheet',
+  () =>
+    ({ children }) =>
+      children,
+);
 
 beforeEach(() => jest.clearAllMocks());
 
@@ -27,7 +32,10 @@ describe('on Android', () => {
   test("the dialog shows the wall-clock time, not the device's", () => {
     renderPicker(AndroidDateTimePicker, 'time', '07:30');
 
-    expect(getAndroidOptions()).toMatchObject({ timeZoneName: 'GMT', value: new Date('2000-01-01T07:30:00Z') });
+    expect(getAndroidOptions()).toMatchObject({
+      timeZoneName: 'GMT',
+      value: new Date('2000-01-01T07:30:00Z'),
+    });
   });
 
   test('a picked date is reported as wall-clock text', () => {

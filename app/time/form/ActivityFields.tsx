@@ -38,6 +38,7 @@ export default function ActivityFields({ state: { form, fields, getError }, read
             label={t(`time.types.${type}`)}
             icon={TYPE_ICONS[type]}
             selected={fields.type === type}
+            grow
             disabled={readOnly}
             onPress={() => handleTypeChange(type)}
           />

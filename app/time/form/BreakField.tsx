@@ -33,6 +33,7 @@ export default function BreakField({ state: { form, fields, getError }, readOnly
               key={count}
               label={count === 0 ? t('time.form.noBreak') : t('time.form.breakPreset', { count })}
               selected={Number(fields.breakMin) === count}
+              grow
               onPress={() => form.setValue('breakMin', String(count))}
             />
           ))}

@@ -37,11 +37,15 @@ export default function WeekChart({ week, entries }: Props) {
   return (
     <Card style={styles.card}>
       <View style={styles.totals}>
-        <Total label={t('time.week.workTotal')} durationMin={weekTotals.workMin} color="accent" />
+        <Total
+          label={t('time.week.workTotal')}
+          durationMin={weekTotals.workMin}
+          color="chartWork"
+        />
         <Total
           label={t('time.week.machineTotal')}
           durationMin={weekTotals.machineMin}
-          color="primary"
+          color="chartMachine"
         />
         <Total label={t('time.total')} durationMin={weekTotals.totalMin} />
       </View>
@@ -121,8 +125,8 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: 6,
     backgroundColor: colors.background,
   },
-  work: { backgroundColor: colors.accent },
-  machine: { backgroundColor: colors.primary },
+  work: { backgroundColor: colors.chartWork },
+  machine: { backgroundColor: colors.chartMachine },
   today: {
     overflow: 'hidden',
     paddingHorizontal: 6,

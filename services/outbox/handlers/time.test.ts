@@ -1,6 +1,11 @@
 import { createErrorResponse } from '@/dev/testing/adapters/stubServer';
 import { buildOrder } from '@/dev/testing/factories/orders';
-import { buildInstant, buildInterval, buildTimeEntry, buildTimer } from '@/dev/testing/factories/time';
+import {
+  buildInstant,
+  buildInterval,
+  buildTimeEntry,
+  buildTimer,
+} from '@/dev/testing/factories/time';
 import { createTimePhone, getQueuedPayloads } from '@/dev/testing/timePhone';
 import { repairTimeItem } from '@/services/outbox/repairTimeItem';
 
@@ -59,7 +64,9 @@ test('a confirmed stop turns the cached timer into an entry', async () => {
 test('a stop of a stopped timer becomes a notice, and the timer does not run on', async () => {
   const timer = buildTimer();
   const phone = await createTimePhone({ entries: [timer] });
-  phone.server.on('POST /time-entries/*/stop', () => createErrorResponse(409, 'timer_already_stopped'));
+  phone.server.on('POST /time-entries/*/stop', () =>
+    createErrorResponse(409, 'timer_already_stopped'),
+  );
 
   await sendChanges(phone, buildStop(timer));
 
@@ -88,7 +95,10 @@ test('a resubmitted entry leaves the cached returned entries', async () => {
 });
 
 test('the week of an old returned entry is fetched for offline use', async () => {
-  const entry = buildTimeEntry({ ...buildInterval('08:00', '12:00', '2026-11-18'), status: 'returned' });
+  const entry = buildTimeEntry({
+    ...buildInterval('08:00', '12:00', '2026-11-18'),
+    status: 'returned',
+  });
 
   const phone = await createTimePhone({ entries: [entry] });
 
