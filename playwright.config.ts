@@ -7,6 +7,8 @@ export default defineConfig({
   testMatch: '*.spec.ts',
   testIgnore: 'e2e/screenshots/**',
   globalSetup: './e2e/support/globalSetup.ts',
+  // The tests share one company, with its machines, map tiles and rescue points.
+  workers: 1,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 90_000,

@@ -29,8 +29,6 @@ export default defineConfig<ScreenshotOptions>({
   testDir: 'e2e/screenshots',
   testIgnore: [],
   globalSetup: './e2e/support/screenshotSetup.ts',
-  // The scenes share one database, which each of them resets.
-  workers: 1,
   use: { ...testConfig.use, deviceScaleFactor: 2 },
   // Each language meets each colour scheme and each width.
   projects: [

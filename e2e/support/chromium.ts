@@ -4,10 +4,10 @@ import path from 'node:path';
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 export function findChromium(): string {
-  const { CHROMIUM_PATH } = process.env;
+  const configuredPath = process.env.CHROMIUM_PATH;
   const directories: string[] = process.env.PATH?.split(path.delimiter) ?? [];
-  const candidates = CHROMIUM_PATH
-    ? [CHROMIUM_PATH]
+  const candidates = configuredPath
+    ? [configuredPath]
     : EXECUTABLE_NAMES.flatMap((name) =>
         directories.map((directory) => path.join(directory, name)),
       );

@@ -55,7 +55,11 @@ export const test = baseTest.extend<Fixtures>({
   },
 
   phone: async ({ openPhone }, use) => use(await openPhone()),
-  office: async ({ environment }, use) => use(await createOffice(environment)),
+  office: async ({ environment }, use) => {
+    const office = await createOffice(environment);
+    await use(office);
+    await office.deactivateMachines();
+  },
   mailbox: ({ environment }, use) => use(createMailbox(getMailDirectory(environment.installation))),
   runCli: ({ environment }, use) =>
     use((...args) => runCommand(createCliCommand(environment.installation, args))),

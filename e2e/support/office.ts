@@ -18,6 +18,7 @@ function createUniqueKey(): string {
 /** The ERP API with a new team. Unique keys keep each test's records apart in one database. */
 export async function createOffice({ apiUrl, erpKey }: TestEnvironment) {
   const erp = createApiClient(apiUrl, erpKey);
+  const machineNames = new Set<string>();
 
   async function upsertRecord<Result>(path: string, record: object): Promise<Result> {
     const [result] = await erp.put<[Result]>(path, [record]);
@@ -48,13 +49,20 @@ export async function createOffice({ apiUrl, erpKey }: TestEnvironment) {
     return upsertRecord<Schemas['ErpUser']>('/erp/users', { personnelNumber, ...fields });
   }
 
-  /** Machines belong to the whole company, so the lists in the app show those of other tests too. */
-  function createMachine(fields: Partial<Schemas['ErpMachineUpsert']> = {}) {
-    return upsertRecord<Schemas['Machine']>('/erp/machines', {
+  async function createMachine(fields: Partial<Schemas['ErpMachineUpsert']> = {}) {
+    const record = {
       name: `Harvester ${createUniqueKey()}`,
       kind: 'Harvester',
+      active: true,
       ...fields,
-    });
+    };
+    machineNames.add(record.name);
+    return upsertRecord<Schemas['Machine']>('/erp/machines', record);
+  }
+
+  /** Machines belong to the whole company, so an active one would change the next test's screens. */
+  async function deactivateMachines(): Promise<void> {
+    for (const name of machineNames) await upsertRecord('/erp/machines', { name, active: false });
   }
 
   function updateOrder({ number }: { number: string }, { assignees, ...fields }: OrderFields) {
@@ -113,6 +121,7 @@ export async function createOffice({ apiUrl, erpKey }: TestEnvironment) {
     createUser,
     updateUser,
     createMachine,
+    deactivateMachines,
     createOrder,
     updateOrder,
     getOrder,
