@@ -102,6 +102,14 @@ async def test_change_that_commits_after_a_later_one_is_not_skipped(erp):
     assert get_titles(await read_page(erp, "/orders", since=cursor)) == ["slow"]
 
 
+async def test_cursor_from_before_a_database_restore_lists_everything(erp):
+    await create_order(title="restored")
+
+    page = await read_page(erp, "/orders", since="900000000000:900000000000:")
+
+    assert get_titles(page) == ["restored"]
+
+
 @pytest.mark.parametrize("cursor", ["2027-01-11", "1:2:_1:2:", "1:2:_1:2:_x", "9" * 30 + ":1:"])
 async def test_malformed_cursor_is_refused(erp, cursor):
     assert (await erp.get("/orders", params={"since": cursor})).status_code == 422

@@ -12,7 +12,7 @@ from pydantic import TypeAdapter
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from waldtakt.change_cursor import Cursor, match_changes_since, read_cursor
+from waldtakt.change_cursor import Cursor, is_from_later_state, match_changes_since, read_cursor
 from waldtakt.errors import ApiError, ErrorCode
 from waldtakt.orders.models import Order
 from waldtakt.progress.models import ProgressEntry
@@ -36,7 +36,10 @@ async def read_change_page(
     session: AsyncSession, model: type[ModelT], cursor: str | None, limit: int
 ) -> ChangePage[ModelT]:
     since, pass_start, last_id = _parse_cursor(cursor or SNAPSHOT_BEFORE_ALL_WRITES)
-    pass_start = pass_start or await read_cursor(session)
+    snapshot = await read_cursor(session)
+    if is_from_later_state(pass_start or since, snapshot):
+        since, pass_start, last_id = SNAPSHOT_BEFORE_ALL_WRITES, None, None
+    pass_start = pass_start or snapshot
     query = select(model).where(match_changes_since(model.change_xid, since)).order_by(model.id)
     if last_id is not None:
         query = query.where(model.id > last_id)

@@ -14,7 +14,8 @@ from waldtakt.timesheets.models import TimeEntryStatus
 OMITTED_STATES = ("draft", "submitted", "returned", "running")
 
 
-@dataclass
+# asyncio.run formats its result, which takes seconds for the repr of a month of rows.
+@dataclass(repr=False)
 class MonthEntries:
     # Rows with the fields of `ErpTimeEntry`, by personnel number and start.
     approved: list[Row[*tuple[Any, ...]]] = field(default_factory=list)
