@@ -33,7 +33,7 @@ test('the counts include statuses without an order', () => {
 });
 
 test('species are listed once, most frequent first', () => {
-  const orders = ['Buche', 'Fichte', null, 'Fichte'].map((species) => ({ species }));
+  const orders = ['Buche, Fichte', null, 'Fichte'].map((species) => ({ species }));
 
   expect(getFrequentSpecies(orders)).toEqual(['Fichte', 'Buche']);
 });

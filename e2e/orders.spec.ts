@@ -129,7 +129,7 @@ test('a colleague whom the lead adds to the crew gets the order', async ({
   await phone.signIn(lead);
   await openOrder(phone);
 
-  await getButton(phone, 'Edit order and crew').click();
+  await getButton(phone, 'Edit crew').click();
   await phone.page.getByRole('checkbox', { name: 'Jonas Becker' }).click();
   await getButton(phone, 'Save order').click();
 

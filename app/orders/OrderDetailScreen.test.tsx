@@ -42,7 +42,7 @@ test('a lead can reopen a done order', async () => {
 test('a worker cannot edit the order', async () => {
   await openOrder();
 
-  expect(queryButton('Edit order and crew')).toBeNull();
+  expect(queryButton('Edit order')).toBeNull();
 });
 
 test('a computed percentage cannot be set', async () => {

@@ -55,12 +55,14 @@ export default function OrderFilters({
       />
       <ButtonRow role="radiogroup" aria-label={t('orders.filterByStatus')}>
         <Chip
+          grow
           label={`${t('orders.all')} · ${matches.length}`}
           selected={status === null}
           onPress={() => onStatusChange(null)}
         />
         {ORDER_STATUSES.map((option) => (
           <Chip
+            grow
             key={option}
             label={`${t(`orders.status.${option}`)} · ${counts[option]}`}
             icon={STATUS_APPEARANCE[option].icon}

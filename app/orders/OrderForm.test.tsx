@@ -20,7 +20,7 @@ async function openNewOrder() {
 
 async function openEditOrder(phone) {
   await renderOrderDetail(phone);
-  await pressButton('Edit order and crew');
+  await pressButton('Edit order');
 }
 
 test('a new order has its creator in the crew and null for empty fields', async () => {

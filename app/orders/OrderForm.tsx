@@ -28,7 +28,7 @@ type Props = {
 export default function OrderForm(props: Props) {
   const { title, draftKey, initialFields, createdBy, onSave, onSaved } = props;
   const { t, i18n } = useTranslation();
-  const { showToast, showError } = useToast();
+  const { showError } = useToast();
   const { form, values, finishForm } = useDraftForm({
     draftKey,
     schema: createOrderFormSchema(t),
@@ -43,7 +43,6 @@ export default function OrderForm(props: Props) {
       return showError(error);
     }
     await finishForm();
-    showToast(t('orders.saved'));
     onSaved();
   }
 

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import EmptyState from '@/components/EmptyState';
 import { FLOATING_BUTTON_INSET } from '@/components/FloatingButton';
@@ -45,22 +45,18 @@ export default function OrderList({ orders, isLead }: Props) {
     setStatus(null);
   }
 
-  const hasOrders = orders.length > 0;
-  const emptyState = hasOrders ? (
-    <EmptyState
-      icon="search-outline"
-      title={t('orders.noMatchTitle')}
-      hint={t('orders.noMatchHint')}
-      action={{ label: t('orders.showAll'), onPress: handleReset }}
-    />
-  ) : (
-    <EmptyState
-      icon="clipboard-outline"
-      title={t('orders.emptyTitle')}
-      hint={t(isLead ? 'orders.emptyHintLead' : 'orders.emptyHint')}
-      action={{ label: t('orders.refresh'), icon: 'refresh', onPress: refresh }}
-    />
-  );
+  if (orders.length === 0) {
+    return (
+      <ScrollView contentContainerStyle={[styles.empty, isLead && styles.aboveButton]}>
+        <EmptyState
+          icon="clipboard-outline"
+          title={t('orders.emptyTitle')}
+          hint={t(isLead ? 'orders.emptyHintLead' : 'orders.emptyHint')}
+          action={{ label: t('orders.refresh'), icon: 'refresh', onPress: refresh }}
+        />
+      </ScrollView>
+    );
+  }
 
   return (
     <FlashList
@@ -68,29 +64,36 @@ export default function OrderList({ orders, isLead }: Props) {
       keyExtractor={(order) => order.id}
       renderItem={renderOrder}
       ListHeaderComponent={
-        hasOrders ? (
-          <OrderFilters
-            matches={matches}
-            searchText={searchText}
-            status={status}
-            onSearchTextChange={setSearchText}
-            onStatusChange={setStatus}
-          />
-        ) : null
+        <OrderFilters
+          matches={matches}
+          searchText={searchText}
+          status={status}
+          onSearchTextChange={setSearchText}
+          onStatusChange={setStatus}
+        />
       }
-      ListEmptyComponent={emptyState}
+      ListEmptyComponent={
+        <EmptyState
+          icon="search-outline"
+          title={t('orders.noMatchTitle')}
+          hint={t('orders.noMatchHint')}
+          action={{ label: t('orders.showAll'), onPress: handleReset }}
+        />
+      }
       // By default the list follows its first visible row, which scrolls the filters out of view.
       maintainVisibleContentPosition={{ disabled: true }}
       refreshing={isRefreshing}
       onRefresh={refresh}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{
-        padding: spacing.lg,
-        paddingBottom: isLead ? FLOATING_BUTTON_INSET : spacing.xs,
-      }}
+      contentContainerStyle={[styles.list, isLead && styles.aboveButton]}
     />
   );
 }
 
-const styles = StyleSheet.create({ item: { paddingBottom: spacing.md } });
+const styles = StyleSheet.create({
+  empty: { flexGrow: 1, padding: spacing.lg },
+  list: { padding: spacing.lg, paddingBottom: spacing.xs },
+  aboveButton: { paddingBottom: FLOATING_BUTTON_INSET },
+  item: { paddingBottom: spacing.md },
+});

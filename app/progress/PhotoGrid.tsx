@@ -69,5 +69,12 @@ const useStyles = createStyles(({ colors }) => ({
     height: touchTarget.minimum,
     padding: spacing.sm,
   },
-  removeBadge: { padding: 5, borderRadius: radius.full, backgroundColor: colors.mediaControl },
+  removeBadge: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 30,
+    height: 30,
+    borderRadius: radius.full,
+    backgroundColor: colors.mediaControl,
+  },
 }));

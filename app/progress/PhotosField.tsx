@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import Button from '@/components/Button';
 import ButtonRow from '@/components/ButtonRow';
 import CameraModal from '@/components/CameraModal';
 import Field from '@/components/Field';
 import { MAX_PROGRESS_PHOTO_COUNT } from '@/constants/orders';
+import { spacing } from '@/constants/theme';
 import type { PhotoInput } from '@/hooks/usePhotos';
 import type { LocalPhoto } from '@/types/photos';
 
@@ -27,7 +29,7 @@ export default function PhotosField({ photos, orderId, photoInput, onRemove }: P
     <Field label={t('progress.photos', { number: photos.length, max: MAX_PROGRESS_PHOTO_COUNT })}>
       {photos.length > 0 && <PhotoGrid photos={photos} orderId={orderId} onRemove={onRemove} />}
       {remainingCount > 0 && (
-        <ButtonRow>
+        <ButtonRow style={photos.length > 0 && styles.buttonsBelowGrid}>
           <Button
             grow
             variant="secondary"
@@ -55,3 +57,5 @@ export default function PhotosField({ photos, orderId, photoInput, onRemove }: P
     </Field>
   );
 }
+
+const styles = StyleSheet.create({ buttonsBelowGrid: { marginTop: spacing.xs } });

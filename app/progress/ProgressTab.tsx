@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import Banner from '@/components/Banner';
 import EmptyState from '@/components/EmptyState';
@@ -27,8 +27,20 @@ export default function ProgressTab({ order }: Props) {
   const { isRefreshing, refresh } = useRefresh();
   const [entryToVoid, setEntryToVoid] = useState<LocalProgressEntry | null>(null);
 
-  if (!isComplete && entries.length === 0) {
-    return <QueryState query={query} style={styles.content} />;
+  if (entries.length === 0) {
+    return (
+      <ScrollView contentContainerStyle={[styles.content, styles.empty]}>
+        {isComplete ? (
+          <EmptyState
+            icon="trending-up-outline"
+            title={t('progress.emptyTitle')}
+            hint={t('progress.emptyHint')}
+          />
+        ) : (
+          <QueryState query={query} />
+        )}
+      </ScrollView>
+    );
   }
 
   function renderEntry({ item: entry, index }: { item: LocalProgressEntry; index: number }) {
@@ -49,13 +61,6 @@ export default function ProgressTab({ order }: Props) {
         data={entries}
         keyExtractor={(entry) => entry.id}
         renderItem={renderEntry}
-        ListEmptyComponent={
-          <EmptyState
-            icon="trending-up-outline"
-            title={t('progress.emptyTitle')}
-            hint={t('progress.emptyHint')}
-          />
-        }
         ListFooterComponent={
           isComplete ? null : (
             <Banner tone="neutral" icon="cloud-offline-outline" title={t('progress.incomplete')} />
@@ -76,5 +81,6 @@ export default function ProgressTab({ order }: Props) {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  empty: { flexGrow: 1 },
   row: { gap: spacing.sm },
 });

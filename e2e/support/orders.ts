@@ -1,3 +1,4 @@
+import { pickOption } from './actionSheet';
 import type { Phone } from './phone';
 
 export function getButton({ page }: Phone, name: string | RegExp) {
@@ -51,7 +52,5 @@ export async function takePhotos(phone: Phone, photoCount: number): Promise<void
 
 export async function changeStatus(phone: Phone, action: string): Promise<void> {
   await getButton(phone, 'Change status').click();
-  await getButton(phone, action).click();
-  // The action sheet cannot be opened again until it has closed.
-  await getButton(phone, 'Cancel').waitFor({ state: 'detached' });
+  await pickOption(phone.page, action);
 }

@@ -70,9 +70,8 @@ export default {
 
   newOrder: 'Neuer Auftrag',
   editOrder: 'Auftrag bearbeiten',
-  editOrderAndCrew: 'Auftrag und Einteilung ändern',
+  editCrew: 'Mitarbeiter bearbeiten',
   saveOrder: 'Auftrag speichern',
-  saved: 'Auftrag gespeichert',
   optional: 'Optional',
   crewHint: 'Du selbst bist immer eingeteilt.',
   commonSpecies: {

@@ -2,7 +2,7 @@ import type en from '@/locales/en/progress';
 
 export default {
   emptyTitle: 'Noch kein Fortschritt',
-  emptyHint: 'Tippe unten auf „+ Fortschritt“ und halte mit Mengen und Fotos fest, was fertig ist.',
+  emptyHint: 'Tippe unten auf + und halte mit Mengen und Fotos fest, was fertig ist.',
   incomplete: 'Frühere Einträge werden geladen, sobald du Empfang hast',
   resolve: 'Ändern oder verwerfen',
   item_zero: 'Fortschritt',
@@ -34,7 +34,7 @@ export default {
   accuracy: 'Auf {{meters, number}} m genau',
   accuracyShort: '± {{meters, number}} m',
   searchingLocation: 'Standort wird gesucht',
-  searchingHint: 'Du kannst auch ohne speichern.',
+  searchingHint: 'Du musst zum Speichern nicht warten.',
   noLocation: 'Wird ohne Standort gespeichert',
   locationDenied: 'Erlaube den Standortzugriff in den Einstellungen, um ihn anzuhängen.',
   locationOff: 'Die Ortung ist auf diesem Handy ausgeschaltet.',

@@ -68,9 +68,8 @@ export default {
 
   newOrder: 'New order',
   editOrder: 'Edit order',
-  editOrderAndCrew: 'Edit order and crew',
+  editCrew: 'Edit crew',
   saveOrder: 'Save order',
-  saved: 'Order saved',
   optional: 'Optional',
   crewHint: 'You are always part of the crew.',
   commonSpecies: {

@@ -1,6 +1,6 @@
 export default {
   emptyTitle: 'No progress yet',
-  emptyHint: 'Tap “+ Progress” below to record what is done, with quantities and photos.',
+  emptyHint: 'Tap + below to record what is done, with quantities and photos.',
   incomplete: 'Earlier entries load as soon as you have signal',
   resolve: 'Edit or discard',
   item_zero: 'Progress',

@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import SplitRow from '@/app/orders/SplitRow';
 import { useCrewNames } from '@/app/orders/useCrewNames';
 import Avatar from '@/components/Avatar';
+import Button from '@/components/Button';
 import ButtonRow from '@/components/ButtonRow';
 import Card from '@/components/Card';
 import Text from '@/components/Text';
@@ -10,9 +12,9 @@ import { spacing, touchTarget } from '@/constants/theme';
 import { getFirstName } from '@/domain/text';
 import type { Order } from '@/types/models';
 
-type Props = { order: Order };
+type Props = { order: Order; onEdit?: () => void };
 
-export default function CrewCard({ order }: Props) {
+export default function CrewCard({ order, onEdit }: Props) {
   const { t } = useTranslation();
   const getName = useCrewNames();
   const members = order.assigneeIds
@@ -21,9 +23,20 @@ export default function CrewCard({ order }: Props) {
 
   return (
     <Card>
-      <Text role="heading" variant="strong">
-        {t('orders.fields.assigneeIds')}
-      </Text>
+      <SplitRow>
+        <Text role="heading" variant="strong">
+          {t('orders.fields.assigneeIds')}
+        </Text>
+        {onEdit && (
+          <Button
+            variant="text"
+            label={t('common.edit')}
+            aria-label={t('orders.editCrew')}
+            onPress={onEdit}
+            style={styles.editButton}
+          />
+        )}
+      </SplitRow>
       <ButtonRow>
         {members.map(({ id, name }) => (
           <View key={id} accessible aria-label={name} style={styles.member}>
@@ -37,5 +50,6 @@ export default function CrewCard({ order }: Props) {
 }
 
 const styles = StyleSheet.create({
+  editButton: { marginVertical: -spacing.md },
   member: { alignItems: 'center', gap: spacing.xs, minWidth: touchTarget.primary },
 });

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import Card from '@/components/Card';
 import Divider from '@/components/Divider';
@@ -15,13 +15,10 @@ import type { Order } from '@/types/models';
 type Props = { order: Order };
 type DetailProps = { label: string; value: string | null; warning?: string };
 
-const SINGLE_COLUMN_FONT_SCALE = 1.3;
-
 function Detail({ label, value, warning }: DetailProps) {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
   return (
-    <View accessible style={[styles.detail, fontScale >= SINGLE_COLUMN_FONT_SCALE && styles.wide]}>
+    <View accessible style={styles.detail}>
       <Text variant="small" color="textSecondary">
         {label}
       </Text>
@@ -75,6 +72,6 @@ export default function DetailsCard({ order }: Props) {
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
   details: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
-  detail: { width: '50%', paddingRight: spacing.sm },
-  wide: { width: '100%' },
+  // Two columns, except that a long value takes the whole row instead of breaking its words.
+  detail: { flexGrow: 1, minWidth: '50%', maxWidth: '100%', paddingRight: spacing.xs },
 });

@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 
-import Button from '@/components/Button';
 import { spacing } from '@/constants/theme';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useRefresh } from '@/hooks/useSync';
@@ -17,11 +15,13 @@ import SummaryCard from './SummaryCard';
 type Props = { order: LocalOrder };
 
 export default function OverviewTab({ order }: Props) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const isLead = useCurrentUser().role === 'lead';
   const { colors } = useTheme();
   const { isRefreshing, refresh } = useRefresh();
+  const handleEdit = isLead
+    ? () => navigation.navigate('EditOrder', { orderId: order.id })
+    : undefined;
 
   return (
     <ScrollView
@@ -36,18 +36,9 @@ export default function OverviewTab({ order }: Props) {
       }
     >
       <OrderNotices order={order} />
-      <SummaryCard order={order} />
+      <SummaryCard order={order} onEdit={handleEdit} />
       <DetailsCard order={order} />
-      <CrewCard order={order} />
-      {isLead && (
-        <Button
-          compact
-          variant="secondary"
-          icon="create-outline"
-          label={t('orders.editOrderAndCrew')}
-          onPress={() => navigation.navigate('EditOrder', { orderId: order.id })}
-        />
-      )}
+      <CrewCard order={order} onEdit={handleEdit} />
     </ScrollView>
   );
 }

@@ -57,9 +57,10 @@ export default function ProgressPctSheet({ order, onClose }: Props) {
         />
       </View>
       <ProgressBar percent={percent} label={t('orders.tabs.progress')} />
-      <ButtonRow role="radiogroup" style={styles.presets}>
+      <ButtonRow role="radiogroup">
         {PRESETS.map((preset) => (
           <Chip
+            grow
             key={preset}
             label={t('orders.percent', { percent: preset })}
             selected={percent === preset}
@@ -74,5 +75,4 @@ export default function ProgressPctSheet({ order, onClose }: Props) {
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  presets: { justifyContent: 'center', columnGap: 4 },
 });

@@ -7,12 +7,12 @@ import SplitRow from '@/app/orders/SplitRow';
 import StatusPill from '@/app/orders/StatusPill';
 import SyncStatePill from '@/app/orders/SyncStatePill';
 import Button from '@/components/Button';
-import ButtonRow from '@/components/ButtonRow';
 import Card from '@/components/Card';
 import Divider from '@/components/Divider';
+import IconButton from '@/components/IconButton';
 import ProgressBar from '@/components/ProgressBar';
 import Text from '@/components/Text';
-import { spacing, touchTarget } from '@/constants/theme';
+import { COMPACT_MAX_FONT_SCALE, spacing, touchTarget } from '@/constants/theme';
 import { getProgressMeasure } from '@/domain/progressPct';
 import { useOrderFormat } from '@/hooks/useOrderFormat';
 import type { LocalOrder } from '@/types/orders';
@@ -20,9 +20,9 @@ import type { LocalOrder } from '@/types/orders';
 import ChangeStatusButton from './ChangeStatusButton';
 import ProgressPctSheet from './ProgressPctSheet';
 
-type Props = { order: LocalOrder };
+type Props = { order: LocalOrder; onEdit?: () => void };
 
-export default function SummaryCard({ order }: Props) {
+export default function SummaryCard({ order, onEdit }: Props) {
   const { t } = useTranslation();
   const { formatQuantity } = useOrderFormat();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -31,15 +31,32 @@ export default function SummaryCard({ order }: Props) {
 
   return (
     <Card style={styles.card}>
-      <Text role="heading" variant="title">
-        {order.title}
-      </Text>
-      <LocationLabel locationName={order.locationName} />
+      <View style={styles.titleRow}>
+        <Text
+          role="heading"
+          variant="title"
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          style={styles.title}
+        >
+          {order.title}
+        </Text>
+        {onEdit && (
+          <IconButton
+            icon="create-outline"
+            label={t('orders.editOrder')}
+            onPress={onEdit}
+            style={styles.editButton}
+          />
+        )}
+      </View>
+      <SplitRow>
+        <LocationLabel locationName={order.locationName} />
+        <SyncStatePill syncState={order.syncState} />
+      </SplitRow>
       <SplitRow style={styles.statusRow}>
-        <ButtonRow style={styles.pills}>
+        <View>
           <StatusPill status={order.status} />
-          <SyncStatePill syncState={order.syncState} />
-        </ButtonRow>
+        </View>
         <ChangeStatusButton order={order} />
       </SplitRow>
       <Divider />
@@ -77,8 +94,10 @@ export default function SummaryCard({ order }: Props) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs },
+  titleRow: { flexDirection: 'row' },
+  title: { flex: 1 },
+  editButton: { marginVertical: -9, marginRight: -spacing.md },
   statusRow: { minHeight: touchTarget.minimum },
-  pills: { flexShrink: 1, gap: spacing.xs },
   progressRow: { paddingVertical: spacing.xs },
   quantities: {
     flexDirection: 'row',
