@@ -18,6 +18,9 @@ from waldtakt.errors import ApiError
 def report_errors() -> Iterator[None]:
     try:
         yield
+    except BrokenPipeError:
+        # Typer exits quietly when a reader such as `head` stops early.
+        raise
     except (ApiError, DBAPIError, InputFileError, OSError, ValidationError) as error:
         for line in describe_error(error):
             typer.echo(f"Error: {line}", err=True)
