@@ -1,4 +1,10 @@
 import type { Screens } from '@/types/routes';
 import type { ChatRoutes } from '@/types/routes/chat';
 
-export const chatScreens: Screens<ChatRoutes> = {};
+import ConversationScreen from './ConversationScreen';
+import NewChatScreen from './NewChatScreen';
+
+export const chatScreens: Screens<ChatRoutes> = {
+  Conversation: ConversationScreen,
+  NewChat: NewChatScreen,
+};

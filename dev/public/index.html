@@ -11,6 +11,10 @@
       #root {
         height: 100%;
       }
+      /* A multiline TextInput grows with its text on a phone. */
+      textarea {
+        field-sizing: content;
+      }
       body {
         overflow: hidden;
         -webkit-tap-highlight-color: transparent;

@@ -1,3 +1,57 @@
 import type en from '@/locales/en/chat';
 
-export default {} satisfies typeof en;
+export default {
+  title: 'Chat',
+  orderChat: 'Auftragschat',
+  teamChannel: 'Teamkanal',
+  unread: 'Ungelesen',
+  unreadCount_one: '1 ungelesene Nachricht',
+  unreadCount_other: '{{count}} ungelesene Nachrichten',
+  you: 'Du',
+  photo: 'Foto',
+  noMessages: 'Noch keine Nachrichten',
+  emptyListTitle: 'Noch keine Chats',
+  emptyListHint: 'Hier erscheinen dein Teamkanal und die Chats deiner Aufträge.',
+  refresh: 'Aktualisieren',
+
+  newChat: 'Neuer Chat',
+  searchColleagues: 'Namen suchen',
+  noMatchTitle: 'Niemand mit diesem Namen',
+  noMatchHint: 'Du kannst allen schreiben, die mit dir in einem Team oder Auftrag sind.',
+  showAllColleagues: 'Alle anzeigen',
+  noColleaguesTitle: 'Noch keine Kollegen',
+  noColleaguesHint: 'Dein Büro teilt deinem Team und deinen Aufträgen Leute zu.',
+  needsSignal: 'Für einen neuen Chat brauchst du Empfang. Bestehende Chats gehen auch ohne.',
+
+  emptyHints: {
+    direct: 'Nur du und {{title}} seht diesen Chat.',
+    team: 'Alle in deinem Team sehen, was du hier schreibst.',
+    order: 'Alle in diesem Auftrag sehen, was du hier schreibst.',
+  },
+  unavailableTitle: 'Du bist nicht mehr in diesem Chat',
+  unavailableHint: 'Du bist dem Auftrag nicht mehr zugeteilt oder in einem anderen Team.',
+  showChats: 'Zu den Chats',
+  inactiveRecipient: 'Das Konto von {{title}} ist inaktiv und empfängt keine Nachrichten.',
+  olderOffline: 'Ältere Nachrichten laden, sobald du Empfang hast.',
+  loadOlder: 'Ältere Nachrichten laden',
+  showNewest: 'Zur neuesten Nachricht',
+
+  status: { sending: 'Wird gesendet', sent: 'Gesendet', read: 'Gelesen', failed: 'Fehlgeschlagen' },
+  readByCount: 'Von {{count}} gelesen',
+  readByNames: 'Gelesen von {{names}}',
+  openPhoto: 'Foto von {{name}} öffnen',
+  messageHint: 'Zeigt die Optionen für diese Nachricht',
+  copyText: 'Text kopieren',
+  copied: 'Text kopiert',
+  discardTitle: 'Nachricht verwerfen?',
+  discardMessage: 'Sie wird von diesem Handy gelöscht und nicht gesendet.',
+
+  message: 'Nachricht',
+  send: 'Senden',
+  addPhoto: 'Foto hinzufügen',
+  length: '{{length, number}} von {{max, number}} Zeichen',
+  tooLong: 'Zu lang: {{length, number}} von {{max, number}} Zeichen',
+
+  photoMessage: 'Nachricht mit Foto',
+  readReceipt: 'Lesebestätigung',
+} satisfies typeof en;

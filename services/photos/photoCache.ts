@@ -40,3 +40,16 @@ export async function removePhotosOfUnlistedOrders(
     if (!keptNames.has(name)) await context.files.remove(`${directory}/${name}`);
   }
 }
+
+/** Removes the cached photos of direct and team chats, except for `keptPhotos`. */
+export async function removePhotosWithoutOrder(
+  context: UserContext,
+  keptPhotos: Photo[],
+): Promise<void> {
+  const directory = `${getCacheDirectory(context)}/${NO_ORDER_DIRECTORY}`;
+  const keptPaths = new Set(keptPhotos.map((photo) => getCachePath(context, photo, null)));
+  for (const name of await context.files.list(directory)) {
+    const path = `${directory}/${name}`;
+    if (!keptPaths.has(path)) await context.files.remove(path);
+  }
+}

@@ -69,7 +69,7 @@ export async function pull(context: UserContext, isFullPullForced: boolean): Pro
   await Promise.all([
     queryClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false }),
     pullTime(context),
-    pullChat(context),
+    pullChat(context, orders),
     pullProgress(context, orders),
     pullMaps(context, orders),
   ]);
