@@ -8,7 +8,7 @@ import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useIsOnline } from '@/hooks/useSync';
 
 type Props = {
-  query: Pick<UseQueryResult, 'error' | 'fetchStatus'> & { refetch: () => unknown };
+  query: Pick<UseQueryResult, 'error'> & { refetch: () => unknown };
   /** Applied to the skeleton, for example padding in a Screen without scrolling. */
   style?: StyleProp<ViewStyle>;
 };
@@ -19,7 +19,7 @@ export default function QueryState({ query, style }: Props) {
   const { getErrorMessage } = useErrorMessage();
   const isOnline = useIsOnline();
 
-  if (!isOnline && query.fetchStatus !== 'fetching') {
+  if (!isOnline) {
     return (
       <EmptyState
         icon="cloud-offline-outline"

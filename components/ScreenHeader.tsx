@@ -21,7 +21,7 @@ export default function ScreenHeader({ title, hasBackButton, trailing }: Props) 
   return (
     <View style={[styles.header, { paddingTop: insets.top }]}>
       <View style={styles.row}>
-        <View style={styles.leading}>
+        <View style={styles.side}>
           {hasBackButton ? (
             <IconButton
               icon="chevron-back"
@@ -44,14 +44,14 @@ export default function ScreenHeader({ title, hasBackButton, trailing }: Props) 
         >
           {title}
         </Text>
-        <View style={styles.trailing}>{trailing}</View>
+        <View style={trailing ? styles.trailing : styles.side}>{trailing}</View>
       </View>
     </View>
   );
 }
 
-// Both sides start at the badge's width, which centers the title. A long title takes the leading
-// side's space first, and only then wraps.
+// Free space first widens a side to the badge's width, which centers the title. A long title
+// therefore moves off center before it wraps.
 const SIDE_WIDTH = 112;
 
 const useStyles = createStyles(({ colors }) => ({
@@ -66,8 +66,8 @@ const useStyles = createStyles(({ colors }) => ({
     minHeight: touchTarget.primary,
     paddingHorizontal: spacing.xs,
   },
-  leading: { flexGrow: 1, flexShrink: 1000, flexBasis: SIDE_WIDTH, minWidth: touchTarget.minimum },
+  side: { flexGrow: 1000, flexBasis: touchTarget.minimum, maxWidth: SIDE_WIDTH },
   logo: { paddingLeft: spacing.md },
-  title: { flexShrink: 1, paddingHorizontal: spacing.xs },
-  trailing: { flexGrow: 1, minWidth: SIDE_WIDTH, alignItems: 'flex-end' },
+  title: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.xs },
+  trailing: { minWidth: SIDE_WIDTH, alignItems: 'flex-end' },
 }));

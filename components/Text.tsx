@@ -11,6 +11,12 @@ type Props = TextProps & {
   tabular?: boolean;
 };
 
+// Large styles grow less than body text, as the platforms' own text styles do.
+const MAX_FONT_SCALES: Partial<Record<keyof typeof typography, number>> = {
+  title: 1.5,
+  timer: COMPACT_MAX_FONT_SCALE,
+};
+
 export default function Text({
   variant = 'body',
   color = 'text',
@@ -23,7 +29,9 @@ export default function Text({
 
   return (
     <NativeText
-      maxFontSizeMultiplier={variant === 'timer' ? COMPACT_MAX_FONT_SCALE : 2}
+      // German compounds often exceed a line.
+      android_hyphenationFrequency="normal"
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
       style={[
         typography[variant],
         { color: colors[color], textAlign: align },

@@ -76,6 +76,7 @@ export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
             </Text>
           </View>
           {!!errorMessage && <Banner tone="error" title={errorMessage} />}
+          <OtherUsersItemsBanner />
           <EmailField
             control={control}
             name="email"
@@ -97,7 +98,6 @@ export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
             label={t('auth.forgotPassword')}
             onPress={() => navigation.navigate('ForgotPassword', { email: getValues('email') })}
           />
-          <OtherUsersItemsBanner />
         </View>
         <Text variant="small" color="textSecondary" align="center">
           {t('auth.accountHint')}

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import Banner from '@/components/Banner';
 import Button from '@/components/Button';
-import IconButton from '@/components/IconButton';
 import ListCard from '@/components/ListCard';
 import OtherUsersItemsBanner from '@/components/OtherUsersItemsBanner';
 import Screen from '@/components/Screen';
@@ -71,8 +70,8 @@ export default function SyncScreen() {
           label={t('common.retry')}
           onPress={() => handleRetry(item)}
         />
-        <IconButton
-          large
+        <Button
+          grow
           variant="secondary"
           icon="trash-outline"
           label={t('common.discard')}

@@ -43,8 +43,6 @@ test('dashboard before the first load', async ({ phone, t, capture }) => {
   await expect(phone.getByText(t('dashboard.ordersToday'))).toBeVisible();
   await capture('dashboard-loading');
   await phone.goOffline();
-  await phone.page.unrouteAll();
-  await phone.restart();
   await expect(phone.getByText(t('common.notLoadedHint'))).toBeVisible();
   await capture('dashboard-never-loaded');
 });
@@ -91,6 +89,8 @@ test('sync', async ({ phone, t, capture }) => {
   await phone.goOffline();
   await pressButton(phone, t('dashboard.refusedHint'));
   await capture('sync-offline-refused');
+  await phone.getByText('Eva Becker, 0151 0000009').scrollIntoViewIfNeeded();
+  await capture('sync-waiting');
   await pressButton(phone, t('common.back'));
   await phone.openTab(t('common.tabs.profile'));
   await pressButton(phone, t('profile.signOut'));
