@@ -59,7 +59,7 @@ export default function ZoomableImage({ uri, label }: Props) {
     >
       <GestureDetector gesture={Gesture.Simultaneous(pinch, pan)}>
         <View collapsable={false} style={styles.fill}>
-          <Animated.View style={[styles.fill, transformStyle]}>
+          <Animated.View style={[styles.content, transformStyle]}>
             <Image
               accessible
               accessibilityLabel={label}
@@ -93,5 +93,7 @@ export default function ZoomableImage({ uri, label }: Props) {
 const styles = StyleSheet.create({
   frame: { flex: 1, overflow: 'hidden' },
   fill: { flex: 1 },
+  // Touches go to the untransformed parent, which has the gestures.
+  content: { flex: 1, pointerEvents: 'none' },
   buttons: { position: 'absolute', top: spacing.md, right: spacing.md, gap: spacing.sm },
 });

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildUser } from '@/dev/testing/factories/accounts';
+import { buildColleague, buildUser } from '@/dev/testing/factories/accounts';
 import { buildOrder } from '@/dev/testing/factories/orders';
+import { pressButton } from '@/dev/testing/interactions';
 import { createTestPhone } from '@/dev/testing/phone';
 import { renderOrderDetail } from '@/dev/testing/renderOrder';
 
@@ -55,4 +56,16 @@ test('with plans of 0 the percentage can be set', async () => {
   await openOrder({ plannedVolumeM3: 0, plannedAreaHa: 0 });
 
   expect(queryButton('Set progress')).toBeOnTheScreen();
+});
+
+test('tapping a crew member offline explains that a new chat needs signal', async () => {
+  const phone = createTestPhone({
+    orders: [buildOrder({ assigneeIds: ['user-jonas', 'user-anna'] })],
+  });
+  phone.server.on('GET /colleagues', () => [buildColleague()]);
+  await renderOrderDetail(phone);
+
+  await pressButton('Message Anna Keller');
+
+  expect(await screen.findByText(/signal/)).toBeOnTheScreen();
 });

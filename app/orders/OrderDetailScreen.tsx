@@ -1,15 +1,12 @@
-import { useTranslation } from 'react-i18next';
-
 import DocumentsTab from '@/app/documents/DocumentsTab';
 import MapTab from '@/app/maps/MapTab';
 import ProgressTab from '@/app/progress/ProgressTab';
-import TimerButton from '@/app/time/TimerButton';
-import Button from '@/components/Button';
 import Screen from '@/components/Screen';
 import { useOrderFormat } from '@/hooks/useOrderFormat';
 import { useOrder } from '@/hooks/useOrders';
 import type { ScreenProps } from '@/types/routes';
 
+import OrderActions from './OrderActions';
 import OrderTabs from './OrderTabs';
 import OrderUnavailable from './OrderUnavailable';
 import OverviewTab from './overview/OverviewTab';
@@ -23,7 +20,6 @@ const TAB_CONTENT = {
 
 export default function OrderDetailScreen({ navigation, route }: ScreenProps<'OrderDetail'>) {
   const { orderId, tab = 'overview' } = route.params;
-  const { t } = useTranslation();
   const { order, query } = useOrder(orderId);
   const { formatOrderNumber } = useOrderFormat();
 
@@ -35,19 +31,7 @@ export default function OrderDetailScreen({ navigation, route }: ScreenProps<'Or
       title={formatOrderNumber(order)}
       scroll={false}
       top={<OrderTabs value={tab} onChange={(newTab) => navigation.setParams({ tab: newTab })} />}
-      footer={
-        <>
-          <TimerButton order={order} />
-          <Button
-            grow
-            variant="secondary"
-            icon="add"
-            label={t('orders.tabs.progress')}
-            aria-label={t('progress.add')}
-            onPress={() => navigation.navigate('AddProgress', { orderId, orderTitle: order.title })}
-          />
-        </>
-      }
+      footer={<OrderActions order={order} />}
     >
       <TabContent key={orderId} order={order} />
     </Screen>

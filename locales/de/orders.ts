@@ -46,7 +46,6 @@ export default {
   you: '{{name}} (du)',
   unknownColleague: 'Kollege',
   messageColleague: 'Nachricht an {{name}}',
-  openChat: 'Auftragschat',
 
   changeStatus: 'Status ändern',
   start: 'Auftrag beginnen',

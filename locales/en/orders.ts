@@ -44,7 +44,6 @@ export default {
   you: '{{name}} (you)',
   unknownColleague: 'Colleague',
   messageColleague: 'Message {{name}}',
-  openChat: 'Order chat',
 
   changeStatus: 'Change status',
   start: 'Start order',

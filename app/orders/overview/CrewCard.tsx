@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import SplitRow from '@/app/orders/SplitRow';
 import { useCrewNames } from '@/app/orders/useCrewNames';
-import Avatar from '@/components/Avatar';
 import Button from '@/components/Button';
 import ButtonRow from '@/components/ButtonRow';
 import Card from '@/components/Card';
 import Text from '@/components/Text';
-import { spacing, touchTarget } from '@/constants/theme';
-import { getFirstName } from '@/domain/text';
+import { spacing } from '@/constants/theme';
 import type { Order } from '@/types/models';
+
+import CrewMember from './CrewMember';
 
 type Props = { order: Order; onEdit?: () => void };
 
@@ -39,10 +39,7 @@ export default function CrewCard({ order, onEdit }: Props) {
       </SplitRow>
       <ButtonRow>
         {members.map(({ id, name }) => (
-          <View key={id} accessible aria-label={name} style={styles.member}>
-            <Avatar name={name} />
-            <Text variant="caption">{getFirstName(name)}</Text>
-          </View>
+          <CrewMember key={id} userId={id} name={name} />
         ))}
       </ButtonRow>
     </Card>
@@ -51,5 +48,4 @@ export default function CrewCard({ order, onEdit }: Props) {
 
 const styles = StyleSheet.create({
   editButton: { marginVertical: -spacing.md },
-  member: { alignItems: 'center', gap: spacing.xs, minWidth: touchTarget.primary },
 });
