@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import UnreadTile from '@/app/chat/UnreadTile';
 import TeamTimeLink from '@/app/time-review/TeamTimeLink';
 import BookedTodayTile from '@/app/time/BookedTodayTile';
 import ReturnedEntriesBanner from '@/app/time/ReturnedEntriesBanner';
@@ -29,6 +30,7 @@ export default function DashboardScreen() {
       <TimerCard />
       <View style={[styles.tiles, hasTileColumns && styles.tileColumns]}>
         <BookedTodayTile style={styles.tile} />
+        <UnreadTile style={styles.tile} />
       </View>
       {role === 'lead' && <TeamTimeLink />}
       <TodayOrders />

@@ -14,12 +14,14 @@ import ProfileScreen from '@/app/profile/ProfileScreen';
 import TimeScreen from '@/app/time/TimeScreen';
 import Icon from '@/components/Icon';
 import { spacing, typography } from '@/constants/theme';
+import { useUnreadCount } from '@/hooks/useConversations';
 import { createStyles, useTheme } from '@/hooks/useTheme';
 import type { TabRoutes } from '@/types/routes';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 const TAB_BAR_HEIGHT = 62;
+const MAX_BADGE_COUNT = 99;
 
 function buildTabOptions(
   title: string,
@@ -43,6 +45,14 @@ export default function TabNavigator() {
   const { colors } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const unreadCount = useUnreadCount();
+  const unreadOptions = unreadCount > 0 && {
+    tabBarBadge: unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount,
+    tabBarAccessibilityLabel: t('common.tabs.unread', {
+      label: t('common.tabs.chats'),
+      count: unreadCount,
+    }),
+  };
 
   return (
     <Tab.Navigator
@@ -79,7 +89,7 @@ export default function TabNavigator() {
       <Tab.Screen
         name="Chats"
         component={ChatListScreen}
-        options={buildTabOptions(t('common.tabs.chats'), 'chatbubbles')}
+        options={{ ...buildTabOptions(t('common.tabs.chats'), 'chatbubbles'), ...unreadOptions }}
       />
       <Tab.Screen
         name="Profile"
