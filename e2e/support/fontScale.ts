@@ -19,7 +19,7 @@ export function emulateFontScale(fontScale: number): void {
   }
 
   new MutationObserver(() => {
-    for (const element of document.querySelectorAll<HTMLElement>('#root [dir], input, textarea')) {
+    for (const element of document.querySelectorAll<HTMLElement>('body [dir], input, textarea')) {
       if (element.style.getPropertyValue('text-size-adjust')) continue;
       element.style.setProperty('text-size-adjust', `${getTextScale(element) * 100}%`);
     }

@@ -6,7 +6,7 @@ import { isPortOpen } from './ports';
 
 export function requireServerPackages(): void {
   if (!existsSync(getPythonTool('waldtakt'))) {
-    throw new Error("The server's packages are missing: run `poetry -C server install`.");
+    throw new Error("The server's packages are missing: run `poetry install` in server/.");
   }
 }
 
