@@ -1,8 +1,8 @@
 export const TILE_SIZE = 256;
-export const MIN_ZOOM = 4;
+export const MIN_ZOOM = 5;
 export const MAX_ZOOM = 19;
 /** Zoom level for a single point, and the upper limit when a small boundary is fitted. */
-export const DETAIL_ZOOM = 16;
+export const DETAIL_ZOOM = 17;
 
 /** Raster tiles are light in both themes, so whatever is drawn on them does not follow the theme. */
 export const MAP_COLORS = {

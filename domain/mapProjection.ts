@@ -137,3 +137,9 @@ export function selectVisibleTiles(
   );
   return [...tilesByKey.values()].sort((a, b) => a.z - b.z);
 }
+
+/** Returns the zoom level of `tiles` that suits the camera's `zoom`; null if all are too detailed. */
+export function selectTileZoom(tiles: TileIndex[], zoom: number): number | null {
+  const levels = tiles.map((tile) => tile.z).filter((z) => z <= Math.round(zoom));
+  return levels.length > 0 ? Math.max(...levels) : null;
+}

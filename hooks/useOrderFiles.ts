@@ -1,7 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { getBounds } from '@/domain/geometry';
 import { getDocumentsQuery, getOrderMapQuery } from '@/services/queries/orderFiles';
-import { getOrderListQuery } from '@/services/queries/orderList';
+import { getOrderListQuery, type OrderList } from '@/services/queries/orderList';
+import type { Bounds } from '@/types/geometry';
 
 import { useUserServices } from './useServices';
 
@@ -26,9 +28,13 @@ export function useOrderMap(orderId: string) {
   return useQuery({ ...getOrderMapQuery(useUserServices(), orderId), enabled }).data;
 }
 
-/** The meeting points of the user's unfinished orders. */
-export function useMeetingPoints() {
-  const { data } = useQuery(getOrderListQuery(useUserServices()));
-  const orders = data?.orders.filter((order) => order.status !== 'done') ?? [];
-  return orders.flatMap((order) => order.meetingPoint ?? []);
+function selectDistrictBounds({ orders }: OrderList): Bounds | null {
+  const unfinishedOrders = orders.filter((order) => order.status !== 'done');
+  return getBounds(unfinishedOrders.flatMap((order) => order.meetingPoint ?? []));
+}
+
+/** The box around the meeting points of the user's unfinished orders. */
+export function useDistrictBounds(): Bounds | null {
+  const query = getOrderListQuery(useUserServices());
+  return useQuery({ ...query, select: selectDistrictBounds }).data ?? null;
 }

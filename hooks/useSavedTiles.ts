@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { getViewportBounds, listTiles } from '@/domain/mapProjection';
+import { getViewportBounds, listTiles, selectTileZoom } from '@/domain/mapProjection';
 import { getTileDirectory, getTileFile, getTileFiles } from '@/services/offlineFiles/remoteFiles';
 import { findMapWithTiles } from '@/services/queries/orderFiles';
 import type { SavedTiles } from '@/types/adapters/maps';
@@ -43,15 +43,12 @@ export function useSavedTiles(orderMap: OrderMap | undefined, camera: MapCamera,
   const [revision, setRevision] = useState(0);
   const [otherMap] = useState(() => findMapWithTiles(userServices));
   const map = orderMap?.tiles.length ? orderMap : otherMap;
+  const z = map ? selectTileZoom(map.tiles, camera.zoom) : null;
 
   useEffect(() => offlineFiles.suspendEviction(), [offlineFiles]);
 
   useEffect(() => {
-    if (!map || !isOnline) return;
-    const zoomLevels = map.tiles.map((tile) => tile.z);
-    const z = Math.min(Math.round(camera.zoom), Math.max(...zoomLevels));
-    if (z < Math.min(...zoomLevels)) return;
-
+    if (!map || z === null || !isOnline) return;
     const { savedPaths, failedPaths } = offlineFiles.store.getState();
     const missingFiles = listTiles(getViewportBounds(camera, size), z)
       .map((tile) => getTileFile(getTileDirectory(userServices, map), tile))
@@ -62,10 +59,10 @@ export function useSavedTiles(orderMap: OrderMap | undefined, camera: MapCamera,
       );
       if (hasNewTiles) setRevision((previous) => previous + 1);
     });
-  }, [userServices, offlineFiles, isOnline, map, camera, size]);
+  }, [userServices, offlineFiles, isOnline, map, z, camera, size]);
 
   const savedTiles: SavedTiles | null = map
     ? { directory: getTileDirectory(userServices, map), paths, revision }
     : null;
-  return { savedTiles, attribution: map?.attribution ?? null };
+  return { savedTiles, attribution: map && z !== null ? map.attribution : null };
 }

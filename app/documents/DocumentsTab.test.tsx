@@ -2,6 +2,7 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { buildDocument, MEGABYTE } from '@/dev/testing/factories/maps';
 import { buildOrder } from '@/dev/testing/factories/orders';
+import { pressButton } from '@/dev/testing/interactions';
 import { createTestPhone } from '@/dev/testing/phone';
 import { renderApp } from '@/dev/testing/renderApp';
 
@@ -42,7 +43,7 @@ test('a document opened by a tap is available offline afterwards', async () => {
   await openDocumentsTab([LARGE_DOCUMENT]);
 
   await openDocument();
-  await userEvent.press(screen.getByRole('button', { name: 'Back' }));
+  await pressButton('Back');
 
   expect(await screen.findByText('Available offline')).toBeOnTheScreen();
 });
@@ -64,7 +65,7 @@ test('a failed download opens after Retry', async () => {
   jest.spyOn(phone.adapters.files, 'download').mockRejectedValueOnce(new Error('Connection reset'));
   await openDocument();
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+  await pressButton('Retry');
 
   expect(await screen.findByRole('button', { name: 'Zoom in' })).toBeOnTheScreen();
 });

@@ -52,7 +52,7 @@ export default function PdfReader({ uri, onShare }: Props) {
         <PdfView ref={viewRef} uri={uri} onEvent={setLastEvent} />
         <View style={styles.overlay}>
           {lastEvent ? (
-            <Text tabular variant="label" color="onMedia" style={styles.pageNumber}>
+            <Text tabular variant="label" style={styles.pageNumber}>
               {t('documents.page', { pageNumber, pageCount })}
             </Text>
           ) : (
@@ -107,7 +107,7 @@ export default function PdfReader({ uri, onShare }: Props) {
 
 const BUTTON_PROPS = { large: true, variant: 'secondary', style: { flex: 1 } } as const;
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, shadows }) => ({
   pages: { flex: 1 },
   overlay: {
     ...StyleSheet.absoluteFill,
@@ -120,7 +120,8 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderRadius: radius.full,
-    backgroundColor: colors.mediaControl,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
   },
   toolbar: {
     flexDirection: 'row',

@@ -3,6 +3,7 @@ import { act, fireEvent, screen, userEvent } from '@testing-library/react-native
 import { buildColleague } from '@/dev/testing/factories/accounts';
 import { buildOrderMap } from '@/dev/testing/factories/maps';
 import { buildOrder } from '@/dev/testing/factories/orders';
+import { pressButton } from '@/dev/testing/interactions';
 import { createTestPhone } from '@/dev/testing/phone';
 import { renderApp } from '@/dev/testing/renderApp';
 
@@ -39,7 +40,7 @@ async function openMapTab(phone) {
 
 async function openEmergencySheet(phone) {
   await openMapTab(phone);
-  await userEvent.press(screen.getByRole('button', { name: 'Emergency' }));
+  await pressButton('Emergency');
   await screen.findByText('Call 112');
 }
 
@@ -65,7 +66,7 @@ describe('map', () => {
     const phone = createPhone();
     await openMapTab(phone);
 
-    await userEvent.press(screen.getByRole('button', { name: 'Navigate to meeting point' }));
+    await pressButton('Navigate to meeting point');
 
     expect(phone.adapters.linking.openUrl).toHaveBeenCalledWith('maps://?daddr=51.000000,9.000000');
   });
@@ -75,9 +76,20 @@ describe('map', () => {
     phone.adapters.linking.openUrl.mockRejectedValue(new Error('No activity found'));
     await openMapTab(phone);
 
-    await userEvent.press(screen.getByRole('button', { name: 'Navigate to meeting point' }));
+    await pressButton('Navigate to meeting point');
 
     expect(await screen.findByText('No maps app found on this phone')).toBeOnTheScreen();
+  });
+
+  test('with location denied, the position button leads to the settings', async () => {
+    const phone = createPhone();
+    phone.adapters.location.getAccess.mockResolvedValue('denied');
+    await openMapTab(phone);
+
+    await pressButton('Show my position');
+    await pressButton('Open settings');
+
+    expect(phone.adapters.linking.openSettings).toHaveBeenCalled();
   });
 
   test('tiles that failed to download are not called saved', async () => {
@@ -102,7 +114,7 @@ describe('emergency sheet', () => {
     const phone = createPhone();
     await openEmergencySheet(phone);
 
-    await userEvent.press(screen.getByRole('button', { name: 'Call 112' }));
+    await pressButton('Call 112');
 
     expect(phone.adapters.linking.openUrl).toHaveBeenCalledWith('tel:112');
   });

@@ -1,9 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { getBoundaryParts, getSiteBounds } from '@/domain/geometry';
+import { useConfirm } from '@/hooks/useConfirm';
 import { useLocation } from '@/hooks/useLocation';
 import { useOrderMap } from '@/hooks/useOrderFiles';
+import { useServices } from '@/hooks/useServices';
+import { useToast } from '@/hooks/useToast';
 import type { Order } from '@/types/models';
 
 import EmergencySheet from './EmergencySheet';
@@ -15,11 +19,28 @@ type Props = { order: Pick<Order, 'id' | 'status' | 'boundary' | 'meetingPoint' 
 
 export default function MapTab({ order }: Props) {
   const { boundary, meetingPoint } = order;
+  const { t } = useTranslation();
+  const { linking } = useServices();
+  const confirm = useConfirm();
+  const { showToast } = useToast();
   const location = useLocation({ enabled: useIsFocused() });
   const orderMap = useOrderMap(order.id);
   const [isEmergencyOpen, setIsEmergencyOpen] = useState(false);
   const boundaryParts = useMemo(() => getBoundaryParts(boundary), [boundary]);
   const bounds = useMemo(() => getSiteBounds({ boundary, meetingPoint }), [boundary, meetingPoint]);
+
+  async function handleLocateWithoutFix(): Promise<void> {
+    if (location.status !== 'denied') {
+      const reason = location.status === 'unavailable' ? 'unavailable' : 'searching';
+      return showToast(t(`maps.location.${reason}`), 'info');
+    }
+    const isConfirmed = await confirm({
+      title: t('maps.location.denied'),
+      message: t('maps.location.deniedHint'),
+      confirmLabel: t('common.openSettings'),
+    });
+    if (isConfirmed) await linking.openSettings();
+  }
 
   return (
     <>
@@ -30,6 +51,7 @@ export default function MapTab({ order }: Props) {
         meetingPoint={meetingPoint}
         rescuePoints={orderMap?.rescuePoints}
         fix={location.fix}
+        onLocateWithoutFix={handleLocateWithoutFix}
         status={<TileStatusPill orderMap={orderMap} isOrderDone={order.status === 'done'} />}
         panel={
           <MeetingPointPanel

@@ -9,6 +9,7 @@ import Text from '@/components/Text';
 import { DETAIL_ZOOM } from '@/constants/maps';
 import { COMPACT_MAX_FONT_SCALE, spacing } from '@/constants/theme';
 import { fitCamera, panCamera, zoomCamera } from '@/domain/mapProjection';
+import { useDistrictBounds } from '@/hooks/useOrderFiles';
 import { useSavedTiles } from '@/hooks/useSavedTiles';
 import { useServices } from '@/hooks/useServices';
 import { createStyles } from '@/hooks/useTheme';
@@ -20,33 +21,38 @@ export type MapViewportProps = MapFeatures & {
   size: Size;
   /** How much of the map's bottom is covered. */
   panelHeight: number;
-  /** What the map shows until the user moves it; null shows the whole overview map. */
+  /** What the map shows until the user moves it; null shows the district of the user's orders. */
   bounds: Bounds | null;
   orderMap?: Schemas['OrderMap'];
   /** Shown at the top left. */
   status?: ReactNode;
   /** Without it, a tap centres the map, so that nobody has to drag with gloves on. */
   onPick?: (coordinates: Coordinates) => void;
+  /** Without it, the map has no button for the user's position. */
+  onLocateWithoutFix?: () => void;
 };
 
-type Control = { icon: IconName; label: string; camera: MapCamera | null };
+type Control = { icon: IconName; label: string; onPress: () => void };
 
 const FIT_PADDING = 44;
 
 export default function MapViewport(props: MapViewportProps) {
-  const { panelHeight, bounds, orderMap, status, onPick, size, ...features } = props;
+  const { panelHeight, bounds, orderMap, status, onPick, onLocateWithoutFix, size, ...features } =
+    props;
   const { t } = useTranslation();
   const styles = useStyles();
   const { MapView } = useServices();
+  const districtBounds = useDistrictBounds();
+  const fittedBounds = bounds ?? districtBounds ?? overviewMap.bounds;
   const [movedCamera, setMovedCamera] = useState<MapCamera | null>(null);
 
   const fittedCamera = useMemo(() => {
-    const fitted = fitCamera(bounds ?? overviewMap.bounds, {
+    const fitted = fitCamera(fittedBounds, {
       width: size.width - 2 * FIT_PADDING,
       height: size.height - panelHeight - 2 * FIT_PADDING,
     });
     return panCamera(fitted, { x: 0, y: -panelHeight / 2 });
-  }, [bounds, size, panelHeight]);
+  }, [fittedBounds, size, panelHeight]);
   const camera = movedCamera ?? fittedCamera;
   const { savedTiles, attribution } = useSavedTiles(orderMap, camera, size);
 
@@ -55,25 +61,29 @@ export default function MapViewport(props: MapViewportProps) {
     return panCamera({ center, zoom }, { x: 0, y: -panelHeight / 2 });
   }
 
-  function getZoomedCamera(zoomDelta: number): MapCamera {
+  function handleZoom(zoomDelta: number): void {
     const { center, zoom } = zoomCamera(panCamera(camera, { x: 0, y: panelHeight / 2 }), zoomDelta);
-    return centerCamera(center, zoom);
+    setMovedCamera(centerCamera(center, zoom));
+  }
+
+  function handleLocate(): void {
+    if (!features.fix) return onLocateWithoutFix?.();
+    setMovedCamera(centerCamera(features.fix, Math.max(camera.zoom, DETAIL_ZOOM)));
   }
 
   const controls: Control[] = [
-    { icon: 'add', label: t('maps.zoomIn'), camera: getZoomedCamera(1) },
-    { icon: 'remove', label: t('maps.zoomOut'), camera: getZoomedCamera(-1) },
+    { icon: 'add', label: t('maps.zoomIn'), onPress: () => handleZoom(1) },
+    { icon: 'remove', label: t('maps.zoomOut'), onPress: () => handleZoom(-1) },
   ];
-  if (features.fix) {
-    const positionCamera = centerCamera(features.fix, Math.max(camera.zoom, DETAIL_ZOOM));
-    controls.push({
-      icon: 'locate-outline',
-      label: t('maps.showPosition'),
-      camera: positionCamera,
-    });
+  if (onLocateWithoutFix) {
+    controls.push({ icon: 'locate-outline', label: t('maps.showPosition'), onPress: handleLocate });
   }
   if (bounds && !onPick) {
-    controls.push({ icon: 'scan-outline', label: t('maps.showOrder'), camera: null });
+    controls.push({
+      icon: 'scan-outline',
+      label: t('maps.showOrder'),
+      onPress: () => setMovedCamera(null),
+    });
   }
 
   return (
@@ -99,15 +109,8 @@ export default function MapViewport(props: MapViewportProps) {
           </Text>
         </View>
         <View style={styles.controls}>
-          {controls.map(({ icon, label, camera: target }) => (
-            <IconButton
-              key={icon}
-              icon={icon}
-              label={label}
-              variant="surface"
-              onPress={() => setMovedCamera(target)}
-              style={styles.control}
-            />
+          {controls.map((control) => (
+            <IconButton key={control.icon} {...control} variant="surface" style={styles.control} />
           ))}
         </View>
       </View>

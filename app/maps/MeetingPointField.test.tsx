@@ -1,5 +1,6 @@
-import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 
+import { pressButton } from '@/dev/testing/interactions';
 import { createTestPhone } from '@/dev/testing/phone';
 import { ServicesContext } from '@/hooks/useServices';
 
@@ -14,10 +15,6 @@ function renderField(value = null) {
     </ServicesContext>,
   );
   return { location: phone.adapters.location, onChange };
-}
-
-function pressButton(name) {
-  return userEvent.press(screen.getByRole('button', { name }));
 }
 
 test('the field does not ask for the location before a tap', async () => {

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import Button from '@/components/Button';
 import ButtonRow from '@/components/ButtonRow';
 import Card from '@/components/Card';
 import Text from '@/components/Text';
-import { spacing } from '@/constants/theme';
+import { COMPACT_MAX_FONT_SCALE, spacing } from '@/constants/theme';
 import { getNavigationUrl } from '@/domain/externalUrls';
 import { formatCoordinates, getDistanceM } from '@/domain/geometry';
 import type { LocationState } from '@/hooks/useLocation';
@@ -23,12 +23,16 @@ type Props = {
 
 /** Nearer than this, GPS noise decides the direction. */
 const ARRIVAL_DISTANCE_M = 15;
+/** In a shorter window the full panel would cover half of the map. */
+const MIN_WINDOW_HEIGHT = 700;
 
 export default function MeetingPointPanel({ meetingPoint, location, onEmergencyPress }: Props) {
   const { t } = useTranslation();
   const { linking } = useServices();
   const { showToast } = useToast();
   const { formatDistance } = useDistanceText();
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height < MIN_WINDOW_HEIGHT || fontScale > COMPACT_MAX_FONT_SCALE;
 
   function describeWayTo(target: Coordinates): string {
     const { fix, status } = location;
@@ -38,7 +42,7 @@ export default function MeetingPointPanel({ meetingPoint, location, onEmergencyP
       );
     }
     if (getDistanceM(fix, target) < ARRIVAL_DISTANCE_M) return t('maps.arrived');
-    return `${formatDistance(fix, target)} · ±${Math.round(fix.accuracyM)}\u00a0m`;
+    return formatDistance(fix, target);
   }
 
   function handleNavigate(target: Coordinates): Promise<void> {
@@ -47,8 +51,46 @@ export default function MeetingPointPanel({ meetingPoint, location, onEmergencyP
       .catch(() => showToast(t('maps.noMapsApp'), 'error'));
   }
 
+  const emergencyButton = (
+    <Button
+      compact
+      grow={isCompact}
+      variant="danger"
+      icon="medkit-outline"
+      label={t('maps.emergency.title')}
+      onPress={onEmergencyPress}
+    />
+  );
+  const navigateButton = meetingPoint && (
+    <Button
+      compact={isCompact}
+      grow={isCompact}
+      variant="secondary"
+      icon="navigate-outline"
+      label={t(isCompact ? 'maps.navigateShort' : 'maps.navigate')}
+      aria-label={t('maps.navigate')}
+      onPress={() => handleNavigate(meetingPoint)}
+    />
+  );
+  const title = t(meetingPoint ? 'maps.meetingPoint' : 'maps.noMeetingPoint');
+
+  if (isCompact) {
+    return (
+      <Card style={styles.compactCard}>
+        <Text variant="label" align="center">
+          {meetingPoint && location.fix ? `${title} · ${describeWayTo(meetingPoint)}` : title}
+        </Text>
+        <ButtonRow>
+          {navigateButton}
+          {emergencyButton}
+        </ButtonRow>
+      </Card>
+    );
+  }
+
+  const accuracy = location.fix ? ` · ±${Math.round(location.fix.accuracyM)}\u00a0m` : '';
   const lines = meetingPoint
-    ? [describeWayTo(meetingPoint), formatCoordinates(meetingPoint)]
+    ? [describeWayTo(meetingPoint) + accuracy, formatCoordinates(meetingPoint)]
     : [t('maps.noMeetingPointHint')];
 
   return (
@@ -56,36 +98,24 @@ export default function MeetingPointPanel({ meetingPoint, location, onEmergencyP
       <ButtonRow style={styles.header}>
         <View style={styles.texts}>
           <Text role="heading" variant="strong">
-            {t(meetingPoint ? 'maps.meetingPoint' : 'maps.noMeetingPoint')}
+            {title}
           </Text>
-          {lines.map((line, index) => (
-            <Text key={index} variant="small" color="textSecondary">
+          {lines.map((line) => (
+            <Text key={line} variant="small" color="textSecondary">
               {line}
             </Text>
           ))}
         </View>
-        <Button
-          compact
-          variant="danger"
-          icon="medkit-outline"
-          label={t('maps.emergency.title')}
-          onPress={onEmergencyPress}
-        />
+        {emergencyButton}
       </ButtonRow>
-      {meetingPoint && (
-        <Button
-          variant="secondary"
-          icon="navigate-outline"
-          label={t('maps.navigate')}
-          onPress={() => handleNavigate(meetingPoint)}
-        />
-      )}
+      {navigateButton}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { padding: spacing.md },
+  compactCard: { padding: spacing.sm },
   header: { alignItems: 'center' },
   texts: { flexGrow: 1, flexShrink: 1, flexBasis: 115 },
 });

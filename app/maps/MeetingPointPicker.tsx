@@ -10,7 +10,6 @@ import Pill from '@/components/Pill';
 import Text from '@/components/Text';
 import { spacing } from '@/constants/theme';
 import { formatCoordinates, getBounds } from '@/domain/geometry';
-import { useMeetingPoints } from '@/hooks/useOrderFiles';
 import { createStyles } from '@/hooks/useTheme';
 import type { Coordinates } from '@/types/geometry';
 
@@ -26,10 +25,8 @@ export default function MeetingPointPicker({ initialPoint, onConfirm, onClose }:
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const otherPoints = useMeetingPoints();
   const [point, setPoint] = useState(initialPoint);
-  // A new order is most likely in the district of the others.
-  const [bounds] = useState(() => getBounds(initialPoint ? [initialPoint] : otherPoints));
+  const [bounds] = useState(() => getBounds(initialPoint ? [initialPoint] : []));
 
   return (
     <Modal

@@ -5,7 +5,7 @@ import {
   PasswordException,
   TouchManager,
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
-import { EventBus, PDFViewer } from 'pdfjs-dist/legacy/web/pdf_viewer.mjs';
+import { EventBus, PDFLinkService, PDFViewer } from 'pdfjs-dist/legacy/web/pdf_viewer.mjs';
 
 import type { PdfCommand, PdfEvent, PdfViewerWindow } from '@/types/pdfViewer';
 
@@ -27,15 +27,18 @@ GlobalWorkerOptions.workerSrc = resolveUrl('pdf.worker.js');
 
 const container = document.getElementById('container') as HTMLDivElement;
 const eventBus = new EventBus();
-// PDFViewer renders only the pages near the viewport. Without a scripting manager it runs no
-// document script, and its default link service opens no link.
+const linkService = new PDFLinkService({ eventBus });
+linkService.externalLinkEnabled = false;
+// PDFViewer renders only the pages near the viewport, and runs no script without a scripting manager.
 const viewer = new PDFViewer({
   container,
   eventBus,
+  linkService,
   annotationMode: AnnotationMode.ENABLE,
   enableAutoLinking: false,
   removePageBorders: true,
 });
+linkService.setViewer(viewer);
 let pageWidthScale = 1;
 
 function postCurrentPage(): void {
@@ -61,7 +64,9 @@ async function openDocument(url: string): Promise<void> {
       standardFontDataUrl: resolveUrl('standard_fonts/'),
       wasmUrl: resolveUrl('wasm/'),
     });
-    viewer.setDocument(await loadingTask.promise);
+    const pdfDocument = await loadingTask.promise;
+    viewer.setDocument(pdfDocument);
+    linkService.setDocument(pdfDocument);
     await viewer.firstPagePromise;
   } catch (error) {
     const reason = error instanceof PasswordException ? 'password' : 'unreadable';

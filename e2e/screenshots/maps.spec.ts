@@ -118,6 +118,7 @@ test('documents that are not on the phone', async ({ phone, t, capture, erp }) =
     ['Beschädigt.pdf', 'document-unreadable'],
   ]) {
     await phone.getByText(fileName).click();
+    await expect(phone.page.getByLabel(t('common.loading'))).toBeHidden();
     await capture(sceneName);
     await tapButton(phone, t('common.back'));
   }

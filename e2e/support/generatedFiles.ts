@@ -5,19 +5,19 @@ import sharp from 'sharp';
 import { getPythonTool } from '@/scripts/lib/paths';
 import type { TileIndex } from '@/types/geometry';
 
-/** Returns a PDF with one A4 page per text. `script` is run by viewers that allow scripts. */
-export function createPdf(pageTexts: string[], script?: string): Buffer {
-  const openAction = script ? `/OpenAction << /S /JavaScript /JS (${script}) >>` : '';
+/** Returns a PDF with one A4 page per text. With `linkUrl`, each page is one large link. */
+export function createPdf(pageTexts: string[], linkUrl?: string): Buffer {
+  const link = `<< /Subtype /Link /Rect [0 0 595 842] /A << /S /URI /URI (${linkUrl}) >> >>`;
   const pageReferences = pageTexts.map((_, index) => `${4 + 2 * index} 0 R`).join(' ');
   const objects = [
-    `<< /Type /Catalog /Pages 2 0 R ${openAction} >>`,
+    '<< /Type /Catalog /Pages 2 0 R >>',
     `<< /Type /Pages /Count ${pageTexts.length} /Kids [${pageReferences}] >>`,
     '<< /Type /Font /Subtype /Type1 /BaseFont /Helvetica >>',
     ...pageTexts.flatMap((text, index) => {
       const content = `BT /F1 32 Tf 60 760 Td (${text}) Tj ET`;
       return [
         `<< /Type /Page /Parent 2 0 R /MediaBox [0 0 595 842] /Contents ${5 + 2 * index} 0 R
-          /Resources << /Font << /F1 3 0 R >> >> >>`,
+          /Resources << /Font << /F1 3 0 R >> >> /Annots [${linkUrl ? link : ''}] >>`,
         `<< /Length ${content.length} >>\nstream\n${content}\nendstream`,
       ];
     }),

@@ -10,7 +10,7 @@ export default {
     downloading: 'Lädt · {{percent}} %',
     waitingForWifi: 'Lädt im WLAN oder per Tipp',
     notSaved: 'Nicht geladen',
-    failed: 'Laden fehlgeschlagen',
+    failed: 'Fehler beim Laden',
     onlineOnly: 'Nur online',
   },
   download: 'Download',

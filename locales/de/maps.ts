@@ -11,6 +11,7 @@ export default {
   showPosition: 'Meinen Standort zeigen',
   showOrder: 'Ganzen Auftrag zeigen',
   navigate: 'Zum Treffpunkt navigieren',
+  navigateShort: 'Route',
   noMapsApp: 'Auf diesem Handy gibt es keine Karten-App',
   noMeetingPoint: 'Kein Treffpunkt',
   noMeetingPointHint: 'Vorarbeiter oder Büro können ihn festlegen.',

@@ -9,6 +9,7 @@ export default {
   showPosition: 'Show my position',
   showOrder: 'Show the whole order',
   navigate: 'Navigate to meeting point',
+  navigateShort: 'Navigate',
   noMapsApp: 'No maps app found on this phone',
   noMeetingPoint: 'No meeting point',
   noMeetingPointHint: 'The crew lead or the office can set one.',
