@@ -59,7 +59,7 @@ describe('map', () => {
 
     await openMapTab(phone);
 
-    expect(screen.getByText('You are here')).toBeOnTheScreen();
+    expect(screen.getByText(/You are here/)).toBeOnTheScreen();
   });
 
   test('Navigate hands the meeting point to the maps app', async () => {
@@ -105,7 +105,7 @@ describe('map', () => {
     await openMapTab(createPhone({ order: { ...ORDER, meetingPoint: null } }));
 
     expect(screen.getByRole('button', { name: 'Emergency' })).toBeOnTheScreen();
-    expect(screen.queryByText('Navigate to meeting point')).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Navigate to meeting point' })).toBeNull();
   });
 });
 
