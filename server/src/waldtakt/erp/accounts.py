@@ -3,11 +3,10 @@
 import asyncio
 from collections.abc import Iterator, Mapping, Sequence
 
-from sqlalchemy import delete, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waldtakt.accounts.models import Machine, Team, User
-from waldtakt.accounts.password_tokens import PasswordToken
 from waldtakt.accounts.passwords import hash_password
 from waldtakt.accounts.sessions import revoke_sessions
 from waldtakt.database import match_any
@@ -78,8 +77,6 @@ async def upsert_users(
         [record for record in records if record.personnel_number not in users]
     )
 
-    await _delete_links_to_previous_emails(session, records, users)
-
     result = UpsertResult[User]()
     for record in records:
         values = get_sent_fields(record, exclude={"team_name", "password"})
@@ -98,18 +95,6 @@ async def upsert_users(
         for resource in ("colleagues", "conversations", "teamTime"):
             announce_change(session, resource, None)
     return result
-
-
-async def _delete_links_to_previous_emails(
-    session: AsyncSession, records: Sequence[ErpUserUpsert], users: Mapping[str, User]
-) -> None:
-    """An invitation that went to a mistyped address must not outlive the correction."""
-    user_ids = [
-        user.id
-        for record in records
-        if (user := users.get(record.personnel_number)) and record.email not in (None, user.email)
-    ]
-    await session.execute(delete(PasswordToken).where(match_any(PasswordToken.user_id, user_ids)))
 
 
 async def _hash_passwords(records: Sequence[ErpUserUpsert]) -> dict[str, str]:
