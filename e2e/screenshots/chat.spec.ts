@@ -1,0 +1,67 @@
+import { DEMO_TEAM_NAME } from '@/dev/demo/people';
+
+import { pickOption } from '../support/actionSheet';
+import { openChat } from '../support/chat';
+import { getButton, getField } from '../support/orders';
+import { DEMO_ORDERS, DEMO_USERS, expect, test } from '../support/screenshots';
+
+const THINNING = DEMO_ORDERS.thinning.fields;
+
+test('chats of a worker', async ({ phone, t, capture, erp }) => {
+  await phone.signIn(DEMO_USERS.jonas);
+  await phone.openTab(/Chats/);
+  await capture('chat-list');
+  await openChat(phone, DEMO_TEAM_NAME);
+  await capture('chat-team');
+  await getButton(phone, t('common.back')).click();
+  await openChat(phone, THINNING.title);
+  await capture('chat-order');
+
+  await phone.goOffline();
+  await getField(phone, t('chat.message')).fill('Ich brauche morgen früh Diesel.');
+  await getButton(phone, t('chat.send')).click();
+  await capture('chat-offline');
+  await getButton(phone, t('chat.addPhoto')).click();
+  await pickOption(phone.page, t('photos.camera'));
+  await getButton(phone, t('photos.capture')).click();
+  await getButton(phone, t('common.done')).click();
+  await getField(phone, t('chat.message')).fill('Die Kette ist gerissen. '.repeat(170));
+  await capture('chat-draft-too-long');
+
+  const assigneePersonnelNumbers = [DEMO_USERS.anna.personnelNumber];
+  await erp.put('/erp/orders', [{ number: THINNING.number, assigneePersonnelNumbers }]);
+  await phone.goOnline();
+  await expect(phone.getByText(t('chat.unavailableTitle'))).toBeVisible();
+  await capture('chat-unavailable');
+});
+
+test('a photo message that fails', async ({ phone, t, capture }) => {
+  await phone.signIn(DEMO_USERS.jonas);
+  await phone.context.route('**/media', async (route) =>
+    route.fulfill({
+      response: await route.fetch(),
+      status: 422,
+      json: { code: 'invalid_image', detail: 'The file is not an image.' },
+    }),
+  );
+  await openChat(phone, DEMO_USERS.anna.displayName);
+  await getButton(phone, t('chat.addPhoto')).click();
+  await pickOption(phone.page, t('photos.camera'));
+  await getButton(phone, t('photos.capture')).click();
+  await getButton(phone, t('common.done')).click();
+  await getButton(phone, t('chat.send')).click();
+  await expect(phone.getByText(t('errors.invalid_image'))).toBeVisible();
+  await phone.advanceClock(1);
+  await capture('chat-failed');
+});
+
+test('chats of a lead', async ({ phone, t, capture }) => {
+  await phone.signIn(DEMO_USERS.anna);
+  await phone.openTab(/Chats/);
+  await capture('chat-list-lead');
+  await getButton(phone, t('chat.newChat')).click();
+  await capture('chat-new');
+  await getButton(phone, new RegExp(DEMO_USERS.lena.displayName)).click();
+  await expect(phone.getByText(t('chat.noMessages'))).toBeVisible();
+  await capture('chat-empty');
+});
