@@ -37,7 +37,11 @@ describe('applyReadCursor', () => {
   it('never moves a cursor back', () => {
     const members = [buildMember('Anna', { readSequenceNumber: 3 })];
 
-    const result = applyReadCursor({ ...conversation, members }, buildCursor('user-anna', 1), USER_ID);
+    const result = applyReadCursor(
+      { ...conversation, members },
+      buildCursor('user-anna', 1),
+      USER_ID,
+    );
 
     expect(getReadSequenceNumber(result, 'user-anna')).toBe(3);
   });

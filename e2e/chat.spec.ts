@@ -158,9 +158,9 @@ test('a chat opens at the first unread message and is read only at its end', asy
   await expect(phone.page.getByRole('heading', { name: '30 unread messages' })).toBeInViewport();
   await getButton(phone, 'Go to the newest message, 30 unread').click();
   await expect(phone.getByText('Pile 60', { exact: true })).toBeInViewport();
-  await expect.poll(() => api.get('/conversations')).toContainEqual(
-    expect.objectContaining({ id: order.id, unreadCount: 0 }),
-  );
+  await expect
+    .poll(() => api.get('/conversations'))
+    .toContainEqual(expect.objectContaining({ id: order.id, unreadCount: 0 }));
 });
 
 test('after 250 missed messages all count as unread and the oldest load on scroll', async ({

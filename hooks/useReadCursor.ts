@@ -26,10 +26,9 @@ export function useReadCursor(
     () => AppState.currentState === 'background',
   );
 
-  const { id: conversationId, title: conversationTitle } = conversation;
-  const sequenceNumber =
-    messages.findLast(({ senderId }) => senderId !== userId)?.sequenceNumber ?? 0;
-  const hasUnread = sequenceNumber > getReadSequenceNumber(conversation, userId);
+  const { id: conversationId, title: conversationTitle, unreadCount } = conversation;
+  const sequenceNumber = messages.findLast(({ item }) => item === null)?.sequenceNumber ?? 0;
+  const hasUnread = unreadCount > 0 && sequenceNumber > getReadSequenceNumber(conversation, userId);
   const shouldMove = hasUnread && isEndVisible && isFocused && !isInBackground;
 
   useEffect(() => {

@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { ActionSheetIOS, AppState } from 'react-native';
 
 import { getSentPayloads, stubChat } from '@/dev/testing/chat';
 import { buildMember, buildMessage, buildMessages } from '@/dev/testing/factories/chat';
@@ -21,6 +21,12 @@ async function openConversation({ messages = [], isOffline = false, ...overrides
 async function sendText(text) {
   await fillField('Message', text);
   await pressButton('Send');
+}
+
+function stubPickedOption(label) {
+  jest
+    .spyOn(ActionSheetIOS, 'showActionSheetWithOptions')
+    .mockImplementation(({ options }, pick) => pick(options.indexOf(label)));
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -75,8 +81,8 @@ describe('composer', () => {
     const phone = await openConversation();
     phone.adapters.pickPhotos.mockResolvedValue(['file:///a.jpg', 'file:///b.jpg']);
     phone.server.on('POST /media', () => ({ url: '/media/photo' }));
+    stubPickedOption('Library');
     await pressButton('Add photo');
-    await pickOption('Library');
     await screen.findByRole('button', { name: 'Remove photo 2' });
 
     await sendText('Two piles.');
@@ -174,9 +180,9 @@ describe('read cursor', () => {
 
 it('copies the text of a message after a tap', async () => {
   const phone = await openConversation({ messages: [buildMessage(1)] });
+  stubPickedOption('Copy text');
 
   await pressButton(/^Anna Keller: Text 1/);
-  await pickOption('Copy text');
 
   expect(await screen.findByText('Text copied')).toBeOnTheScreen();
   expect(phone.adapters.clipboard.setText).toHaveBeenCalledWith('Text 1');

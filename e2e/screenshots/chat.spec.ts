@@ -1,11 +1,12 @@
 import { DEMO_TEAM_NAME } from '@/dev/demo/people';
+import { getToday } from '@/scripts/lib/companyTime';
 
 import { pickOption } from '../support/actionSheet';
 import { openChat } from '../support/chat';
 import { getButton, getField } from '../support/orders';
 import { DEMO_ORDERS, DEMO_USERS, expect, test } from '../support/screenshots';
 
-const THINNING = DEMO_ORDERS.thinning.fields;
+const THINNING = DEMO_ORDERS.thinning;
 
 test('chats of a worker', async ({ phone, t, capture, erp }) => {
   await phone.signIn(DEMO_USERS.jonas);
@@ -14,7 +15,7 @@ test('chats of a worker', async ({ phone, t, capture, erp }) => {
   await openChat(phone, DEMO_TEAM_NAME);
   await capture('chat-team');
   await getButton(phone, t('common.back')).click();
-  await openChat(phone, THINNING.title);
+  await openChat(phone, THINNING.fields.title);
   await capture('chat-order');
 
   await phone.goOffline();
@@ -29,7 +30,8 @@ test('chats of a worker', async ({ phone, t, capture, erp }) => {
   await capture('chat-draft-too-long');
 
   const assigneePersonnelNumbers = [DEMO_USERS.anna.personnelNumber];
-  await erp.put('/erp/orders', [{ number: THINNING.number, assigneePersonnelNumbers }]);
+  const number = `${getToday().slice(0, 4)}-${THINNING.serialNumber}`;
+  await erp.put('/erp/orders', [{ number, assigneePersonnelNumbers }]);
   await phone.goOnline();
   await expect(phone.getByText(t('chat.unavailableTitle'))).toBeVisible();
   await capture('chat-unavailable');
@@ -51,7 +53,7 @@ test('a photo message that fails', async ({ phone, t, capture }) => {
   await getButton(phone, t('common.done')).click();
   await getButton(phone, t('chat.send')).click();
   await expect(phone.getByText(t('errors.invalid_image'))).toBeVisible();
-  await phone.advanceClock(1);
+  await expect(phone.getByText(t('sync.uploadFailed'))).toBeHidden({ timeout: 15_000 });
   await capture('chat-failed');
 });
 

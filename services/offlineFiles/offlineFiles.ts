@@ -1,6 +1,7 @@
 import { canPrefetch, isOnlineOnly } from '@/domain/documents';
 import { coalesceRuns } from '@/services/concurrency';
 import type { UserContext } from '@/services/context';
+import { prefetchChatPhotos } from '@/services/photos/prefetchChatPhotos';
 import { prefetchPhotos } from '@/services/photos/prefetchPhotos';
 import { getDocumentsQuery, getOrderMapQuery } from '@/services/queries/orderFiles';
 import { getOrderListQuery } from '@/services/queries/orderList';
@@ -72,6 +73,7 @@ export function createOfflineFiles(context: UserContext): OfflineFiles {
       const neededFiles = listNeededFiles(context);
       if (suspensionCount === 0) await evictUnneededFiles(neededFiles);
       for (const orderFiles of neededFiles) await saveOrderFiles(orderFiles);
+      await prefetchChatPhotos(context);
       await prefetchPhotos(context);
     }),
 

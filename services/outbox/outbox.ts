@@ -34,7 +34,7 @@ export interface Outbox {
 interface Dependencies extends Pick<Adapters, 'storage' | 'files' | 'device'> {
   ownerId: string;
   /** Called when a change made an item ready to send. */
-  onItemReady(): void;
+  onItemReady(kind: OutboxKind): void;
 }
 
 /** Counts the unsent items on this phone that belong to anyone but `currentUserId`. */
@@ -87,7 +87,7 @@ export async function openOutbox(dependencies: Dependencies): Promise<Outbox> {
           state: 'waiting',
           errorCode: null,
         } as OutboxItem);
-        onItemReady();
+        onItemReady(kind);
       }),
 
     replace: (itemId, kind, payload) =>
@@ -95,7 +95,7 @@ export async function openOutbox(dependencies: Dependencies): Promise<Outbox> {
         const item = findItem(itemId);
         if (item?.state !== 'refused') throw new Error(`Outbox item ${itemId} is not refused`);
         await saveItem({ ...item, kind, payload, state: 'waiting', errorCode: null } as OutboxItem);
-        onItemReady();
+        onItemReady(kind);
       }),
 
     retry: (itemId) =>
@@ -103,7 +103,7 @@ export async function openOutbox(dependencies: Dependencies): Promise<Outbox> {
         const item = findItem(itemId);
         if (!item || !isUnsent(item)) return;
         await saveItem({ ...item, state: 'waiting', errorCode: null });
-        onItemReady();
+        onItemReady(item.kind);
       }),
 
     discard: (itemId) =>
@@ -115,7 +115,7 @@ export async function openOutbox(dependencies: Dependencies): Promise<Outbox> {
         for (const discardedItem of [item, ...findDependentItems(getItems(), item)].reverse()) {
           await removeItem(discardedItem);
         }
-        onItemReady();
+        onItemReady(item.kind);
       }),
 
     updateItems: (update) =>

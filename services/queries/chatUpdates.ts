@@ -13,11 +13,17 @@ export function findCachedConversation(
   return context.cache.queryClient.getQueryData(queryKey)?.find(({ id }) => id === conversationId);
 }
 
+export function getCachedMessages(
+  context: UserContext,
+  conversationId: string,
+): Message[] | undefined {
+  return context.cache.queryClient.getQueryData(getMessagesQuery(context, conversationId).queryKey);
+}
+
 /** False if the conversation is not listed, or its last message is not the last cached one. */
 export function hasNewestMessages(context: UserContext, conversationId: string): boolean {
   const conversation = findCachedConversation(context, conversationId);
-  const { queryKey } = getMessagesQuery(context, conversationId);
-  const lastCached = context.cache.queryClient.getQueryData(queryKey)?.at(-1);
+  const lastCached = getCachedMessages(context, conversationId)?.at(-1);
   return conversation !== undefined && conversation.lastMessage?.id === lastCached?.id;
 }
 
@@ -26,8 +32,9 @@ async function updateCachedConversation(
   conversationId: string,
   update: (conversation: Conversation) => Conversation,
 ): Promise<void> {
-  // A write would cancel the request that is about to list the conversation.
-  if (!findCachedConversation(context, conversationId)) return;
+  const cached = findCachedConversation(context, conversationId);
+  // A write cancels a refetch of the list, so it is made only for a change.
+  if (!cached || update(cached) === cached) return;
   await context.cache.write(getConversationsQuery(context).queryKey, (conversations) =>
     conversations?.map((other) => (other.id === conversationId ? update(other) : other)),
   );
@@ -44,15 +51,29 @@ export function cacheConversation(context: UserContext, conversation: Conversati
 export async function cacheMessage(context: UserContext, message: Message): Promise<void> {
   const { conversationId } = message;
   const { queryKey } = getMessagesQuery(context, conversationId);
-  const cached = context.cache.queryClient.getQueryData(queryKey);
-  // A write would cancel the request that loads the first messages.
-  const isLoaded = cached !== undefined || message.sequenceNumber === 1;
+  const cached = getCachedMessages(context, conversationId);
+  // After a gap, a write would cancel the request that loads the missing messages.
+  const isNext = appendMessage(cached, message) !== cached;
   await Promise.all([
-    isLoaded && context.cache.write(queryKey, (messages) => appendMessage(messages, message)),
+    isNext && context.cache.write(queryKey, (messages) => appendMessage(messages, message)),
     updateCachedConversation(context, conversationId, (conversation) =>
       applyMessage(conversation, message, context.userId),
     ),
   ]);
+}
+
+/** Also loads the messages that are missing before `message`, without which it cannot be shown. */
+export async function cacheSentMessage(context: UserContext, message: Message): Promise<void> {
+  const { cache } = context;
+  const query = getMessagesQuery(context, message.conversationId);
+  await cacheMessage(context, message);
+  const lastCached = getCachedMessages(context, message.conversationId)?.at(-1);
+  if (lastCached && lastCached.sequenceNumber >= message.sequenceNumber) return;
+
+  await cache.invalidate({ queryKey: query.queryKey });
+  const messages = await cache.queryClient.fetchQuery(query);
+  // Resolves when they are on disk.
+  await cache.write(query.queryKey, (current) => current ?? messages);
 }
 
 export function cacheReadCursor(context: UserContext, cursor: ReadCursor): Promise<void> {

@@ -1,8 +1,8 @@
 import { stubChat } from '@/dev/testing/chat';
 import { buildMessage, buildMessages } from '@/dev/testing/factories/chat';
 import { createTestPhone } from '@/dev/testing/phone';
-import { getConversationsQuery, getMessagesQuery } from '@/services/queries/chat';
-import { findCachedConversation } from '@/services/queries/chatUpdates';
+import { getConversationsQuery } from '@/services/queries/chat';
+import { findCachedConversation, getCachedMessages } from '@/services/queries/chatUpdates';
 
 import { subscribeToChatEvents } from './chatEvents';
 
@@ -23,8 +23,7 @@ it.each([0, 2])('caches the message after %i others without a request', async (c
 
   await receiveEvent('message:new', buildMessage(count + 1));
 
-  const { queryKey } = getMessagesQuery(user, 'team-north');
-  expect(user.cache.queryClient.getQueryData(queryKey)).toEqual(buildMessages(1, count + 1));
+  expect(getCachedMessages(user, 'team-north')).toEqual(buildMessages(1, count + 1));
   expect(requestSync).not.toHaveBeenCalled();
 });
 

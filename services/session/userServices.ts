@@ -78,7 +78,14 @@ export async function openUserServices(
   const [cache, drafts, outbox] = await Promise.all([
     openCache(files, directories.cache),
     openDrafts(storage, userId),
-    openOutbox({ storage, files, device, ownerId: userId, onItemReady: () => void sync.run() }),
+    openOutbox({
+      storage,
+      files,
+      device,
+      ownerId: userId,
+      // Socket events keep the chats current, so a message or read cursor needs no pull.
+      onItemReady: (kind) => void (kind.startsWith('chat.') ? sync.push() : sync.run()),
+    }),
   ]);
   const context = {
     userId,

@@ -5,6 +5,7 @@ import { createTestPhone } from '@/dev/testing/phone';
 import { createUploadedPhoto } from '@/domain/photos';
 import { loadPhoto } from '@/services/photos/photoCache';
 import { getMessagesQuery } from '@/services/queries/chat';
+import { getCachedMessages } from '@/services/queries/chatUpdates';
 
 async function signInWithMessages(messages) {
   const phone = createTestPhone();
@@ -14,18 +15,13 @@ async function signInWithMessages(messages) {
   return { phone, user };
 }
 
-function getCachedMessages(phone, conversationId = 'team-north') {
-  const user = phone.getUser();
-  return user.cache.queryClient.getQueryData(getMessagesQuery(user, conversationId).queryKey);
-}
-
 it('keeps the messages of a chat that was never opened across a restart', async () => {
   const { phone } = await signInWithMessages(buildMessages(1, 3));
 
   phone.goOffline();
   await phone.restart();
 
-  expect(getCachedMessages(phone)).toEqual(buildMessages(1, 3));
+  expect(getCachedMessages(phone.getUser(), 'team-north')).toEqual(buildMessages(1, 3));
 });
 
 it('makes no chat request when nothing has changed', async () => {
@@ -45,7 +41,7 @@ it('requests only the missed messages', async () => {
 
   const requests = phone.server.getRequests('GET /conversations/*/messages');
   expect(requests).toMatchObject([{ params: { afterSequenceNumber: 2 } }]);
-  expect(getCachedMessages(phone)).toEqual(buildMessages(1, 5));
+  expect(getCachedMessages(phone.getUser(), 'team-north')).toEqual(buildMessages(1, 5));
 });
 
 it('caches the newest 200 after 250 missed messages', async () => {
@@ -54,7 +50,7 @@ it('caches the newest 200 after 250 missed messages', async () => {
 
   await user.sync.refresh();
 
-  expect(getCachedMessages(phone)).toEqual(buildMessages(54, 253));
+  expect(getCachedMessages(phone.getUser(), 'team-north')).toEqual(buildMessages(54, 253));
 });
 
 it('replaces messages that a database restore has removed', async () => {
@@ -64,7 +60,7 @@ it('replaces messages that a database restore has removed', async () => {
 
   await user.sync.refresh();
 
-  expect(getCachedMessages(phone)).toEqual(restoredMessages);
+  expect(getCachedMessages(phone.getUser(), 'team-north')).toEqual(restoredMessages);
 });
 
 it('does not prefetch the read chat of a done order', async () => {
@@ -86,7 +82,7 @@ describe('when the user loses a conversation', () => {
     await user.sync.refresh();
     await phone.restart();
 
-    expect(getCachedMessages(phone)).toBeUndefined();
+    expect(getCachedMessages(phone.getUser(), 'team-north')).toBeUndefined();
   });
 
   it('removes its photos and keeps those of other chats', async () => {

@@ -6,13 +6,9 @@ import {
   getMessagesQuery,
   MESSAGES_KEY_PREFIX,
 } from '@/services/queries/chat';
-import { hasNewestMessages } from '@/services/queries/chatUpdates';
-import type { Conversation, Message } from '@/types/chat';
+import { getCachedMessages, hasNewestMessages } from '@/services/queries/chatUpdates';
+import type { Conversation } from '@/types/chat';
 import type { Order } from '@/types/models';
-
-function getCachedMessages(context: UserContext, conversationId: string): Message[] | undefined {
-  return context.cache.queryClient.getQueryData(getMessagesQuery(context, conversationId).queryKey);
-}
 
 /** Removes the messages and photos of the conversations that the user has lost access to. */
 async function evictLostConversations(

@@ -14,6 +14,8 @@ export interface Sync {
   store: StoreApi<{ errorCode: ErrorCode | null }>;
   /** Sends the outbox, then pulls, then schedules the next run. Never rejects. */
   run(): Promise<void>;
+  /** Like `run`, without the pull. */
+  push(): Promise<void>;
   /** Like `run`, and refetches everything. For pull to refresh. */
   refresh(): Promise<void>;
   /** Resolves when the outbox processor is idle. Call it after aborting the context's signal. */
@@ -66,6 +68,9 @@ export function createSync(context: UserContext, { onUploadError, onPulled }: Li
   return {
     store,
     run,
+    async push() {
+      if (!(await pushOutbox())) scheduleNextRun(false);
+    },
     refresh() {
       isFullPullForced = true;
       return run();

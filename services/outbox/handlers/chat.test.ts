@@ -1,10 +1,12 @@
+import { waitFor } from '@testing-library/react-native';
+
 import { createErrorResponse } from '@/dev/testing/adapters/stubServer';
 import { getSentPayloads, stubChat } from '@/dev/testing/chat';
-import { buildSendPayload } from '@/dev/testing/factories/chat';
+import { buildMessage, buildMessages, buildSendPayload } from '@/dev/testing/factories/chat';
 import { buildOrderFields } from '@/dev/testing/factories/orders';
 import { createTestPhone } from '@/dev/testing/phone';
 import { importPhoto } from '@/services/photos/importPhoto';
-import { getMessagesQuery } from '@/services/queries/chat';
+import { getCachedMessages } from '@/services/queries/chatUpdates';
 
 const READ_PAYLOAD = { conversationId: 'team-north', conversationTitle: 'Nord', sequenceNumber: 1 };
 
@@ -31,6 +33,39 @@ it('sends a delayed message with the time at which it was written', async () => 
   expect(getSentPayloads(phone, 'message:send')).toMatchObject([{ sentAt: createdAt }]);
 });
 
+it('sends a message without an HTTP request', async () => {
+  const { phone, user, getItems } = await signIn();
+  phone.server.requests.length = 0;
+
+  await user.outbox.enqueue('chat.send', buildSendPayload());
+
+  await waitFor(() => expect(getItems()).toEqual([]));
+  expect(phone.server.requests).toEqual([]);
+});
+
+describe('a message acknowledged after missed ones', () => {
+  async function sendAfterGap(respondWithMessages) {
+    const { phone, user, getItems } = await signIn();
+    phone.emitter.on('message:send', ({ id }) => ({ message: buildMessage(3, { id }) }));
+    phone.server.on('GET /conversations/*/messages', respondWithMessages);
+    await user.outbox.enqueue('chat.send', buildSendPayload());
+    await user.sync.push();
+    return { user, items: getItems() };
+  }
+
+  it('is cached together with them', async () => {
+    const { user } = await sendAfterGap(() => buildMessages(1, 3));
+
+    expect(getCachedMessages(user, 'team-north')).toEqual(buildMessages(1, 3));
+  });
+
+  it('stays visible in the outbox if the signal ends before they load', async () => {
+    const { items } = await sendAfterGap(() => Promise.reject(new Error('Network Error')));
+
+    expect(items).toMatchObject([{ state: 'waiting' }]);
+  });
+});
+
 it('leaves a message waiting while the socket is down', async () => {
   const { phone, user, getItems } = await signIn();
   phone.emitter.drop();
@@ -50,9 +85,8 @@ it('leaves one message after three lost acknowledgements', async () => {
   stubChat(phone);
   await user.sync.run();
 
-  const { queryKey } = getMessagesQuery(user, 'team-north');
   const sentIds = new Set(getSentPayloads(phone, 'message:send').map(({ id }) => id));
-  expect(user.cache.queryClient.getQueryData(queryKey).map(({ id }) => id)).toEqual([...sentIds]);
+  expect(getCachedMessages(user, 'team-north').map(({ id }) => id)).toEqual([...sentIds]);
 });
 
 it('uploads a photo once when the message needs a second attempt', async () => {

@@ -1,11 +1,16 @@
 import type { UserContext } from '@/services/context';
-import { AppError } from '@/services/errors';
+import { getErrorCode } from '@/services/errors';
 import type { OutboxHandler, OutboxHandlers } from '@/services/outbox/handler';
 import { uploadPhoto } from '@/services/photos/uploadPhoto';
-import { cacheMessage, cacheReadCursor } from '@/services/queries/chatUpdates';
+import { cacheReadCursor, cacheSentMessage } from '@/services/queries/chatUpdates';
 import type { Schemas } from '@/types/models';
 import type { OutboxItem } from '@/types/outbox';
 import type { ChatPayloads } from '@/types/outbox/chat';
+
+/** For steps that leave nothing to repair when the user has been removed from the conversation. */
+function ignoreLostAccess(error: unknown): void {
+  if (getErrorCode(error) !== 'not_found') throw error;
+}
 
 /** Uploads the photo once: its URL is stored in the item, so that a retry sends only the message. */
 async function getPhotoUrl(
@@ -37,7 +42,7 @@ const sendMessageHandler: OutboxHandler<'chat.send'> = {
     };
     const { message } = await context.realtime.send<Schemas['MessageAck']>('message:send', body);
     if (!message) throw new Error(`Acknowledgement of message ${item.id} has no message`);
-    await cacheMessage(context, message);
+    await cacheSentMessage(context, message).catch(ignoreLostAccess);
   },
 };
 
@@ -46,13 +51,9 @@ const readMessagesHandler: OutboxHandler<'chat.read'> = {
   getQueue: ({ conversationId }) => `conversation:${conversationId}:read`,
   async send({ payload: { conversationId, sequenceNumber } }, context) {
     const body: Schemas['MessageRead'] = { conversationId, sequenceNumber };
-    try {
-      await context.realtime.send<Schemas['MessageReadAck']>('message:read', body);
-    } catch (error) {
-      // The user has lost access to the conversation. There is nothing to repair or to show.
-      if (error instanceof AppError && error.code === 'not_found') return;
-      throw error;
-    }
+    await context.realtime
+      .send<Schemas['MessageReadAck']>('message:read', body)
+      .catch(ignoreLostAccess);
     await cacheReadCursor(context, { ...body, userId: context.userId });
   },
 };
