@@ -83,6 +83,14 @@ async def test_edited_time_entry_changes_time_entries(worker, order, detect_chan
     assert await detect_changes(save(entry)) == {"timeEntries"}
 
 
+async def test_renaming_a_former_order_changes_time_entries(worker, order, detect_changes):
+    await create_time_entry(worker, order)
+    await end_assignment(worker, order)
+    order.title = "Windwurf"
+
+    assert await detect_changes(save(order)) == {"timeEntries"}
+
+
 async def test_message_changes_conversations(colleague, order, detect_changes):
     assert await detect_changes(create_message(colleague, order.id)) == {"conversations"}
 

@@ -11,18 +11,20 @@ from waldtakt.accounts.service import select_colleagues
 from waldtakt.chat.conversations import CONVERSATION_STATES
 from waldtakt.config import get_settings
 from waldtakt.maps.models import RescuePoint, TileSet
+from waldtakt.orders.models import Order
+from waldtakt.orders.visibility import select_ever_assigned_order_ids
 from waldtakt.sync.schemas import SyncVersions
 from waldtakt.timesheets.models import TimeEntryChange
 
 COLLEAGUE_COLUMNS = (User.id, User.display_name, User.role, User.phone, User.team_id, User.active)
 
 
-def build_digest(resource: str, query: Select[*tuple[Any, ...]]) -> Label[str]:
+def build_digest(label: str, query: Select[*tuple[Any, ...]]) -> Label[str]:
     """Sum a 64-bit hash of each row of `query`; a sum does not depend on the order of rows."""
     rows = query.subquery()
     row_hash = func.hashtextextended(cast(rows.table_valued(), Text), 0)
     digest = select(cast(func.coalesce(func.sum(row_hash), 0), Text)).select_from(rows)
-    return digest.scalar_subquery().label(resource)
+    return digest.scalar_subquery().label(label)
 
 
 VERSIONS_QUERY = select(
@@ -47,7 +49,16 @@ VERSIONS_QUERY = select(
     build_digest("machines", select(Machine)),
     build_digest(
         "time_entries",
-        select(func.max(TimeEntryChange.id)).where(TimeEntryChange.user_id == bindparam("user_id")),
+        select(
+            func.max(TimeEntryChange.id),
+            # An entry shows its order's title, also after the assignment has ended.
+            build_digest(
+                "order_titles",
+                select(Order.id, Order.title).where(
+                    Order.id.in_(select_ever_assigned_order_ids(bindparam("user_id")))
+                ),
+            ),
+        ).where(TimeEntryChange.user_id == bindparam("user_id")),
     ),
     build_digest("conversations", CONVERSATION_STATES),
     build_digest("maps", select(func.max(RescuePoint.id), select(TileSet.id).scalar_subquery())),
