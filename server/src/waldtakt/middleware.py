@@ -1,9 +1,18 @@
+from starlette.datastructures import Headers
+from starlette.responses import Response
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from waldtakt.error_handlers import build_response
 from waldtakt.errors import ApiError, ErrorCode
 
 API_HEADER = "Waldtakt-Api"
+
+# `max_body_size` sends the 413, and `FileResponse` the other two.
+ERROR_BY_STATUS = {
+    400: (ErrorCode.VALIDATION_FAILED, "The Range header is malformed."),
+    413: (ErrorCode.PAYLOAD_TOO_LARGE, "The body exceeds the size limit."),
+    416: (ErrorCode.VALIDATION_FAILED, "The Range header lies beyond the end of the file."),
+}
 
 
 class ApiHeaderMiddleware:
@@ -21,8 +30,8 @@ class ApiHeaderMiddleware:
         await self.app(scope, receive, send_with_header)
 
 
-class PayloadTooLargeMiddleware:
-    """Replaces the plain-text 413 of FastAPI's `max_body_size`, which bypasses the handlers."""
+class JsonErrorMiddleware:
+    """Replaces the plain-text errors that the framework sends without raising an exception."""
 
     def __init__(self, app: ASGIApp) -> None:
         self.app = app
@@ -32,11 +41,26 @@ class PayloadTooLargeMiddleware:
 
         async def send_or_replace(message: Message) -> None:
             nonlocal is_replaced
-            if message["type"] == "http.response.start" and message["status"] == 413:
+            if is_plain_text_error(message):
                 is_replaced = True
-                error = ApiError(ErrorCode.PAYLOAD_TOO_LARGE, "The body exceeds the size limit.")
-                await build_response(error)(scope, receive, send)
+                await build_json_error(message)(scope, receive, send)
             elif not is_replaced:
                 await send(message)
 
         await self.app(scope, receive, send_or_replace)
+
+
+def is_plain_text_error(message: Message) -> bool:
+    return (
+        message["type"] == "http.response.start"
+        and message["status"] in ERROR_BY_STATUS
+        and Headers(raw=message["headers"]).get("Content-Type") != "application/json"
+    )
+
+
+def build_json_error(response_start: Message) -> Response:
+    response = build_response(ApiError(*ERROR_BY_STATUS[response_start["status"]]))
+    response.status_code = response_start["status"]
+    if content_range := Headers(raw=response_start["headers"]).get("Content-Range"):
+        response.headers["Content-Range"] = content_range
+    return response

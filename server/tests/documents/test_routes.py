@@ -1,5 +1,6 @@
 import pytest
 
+from tests.assertions import assert_error
 from tests.factories import create_order, create_user, sign_in
 from tests.field_factories import create_document, end_assignment
 
@@ -60,16 +61,36 @@ async def test_range_beyond_the_end_is_refused(client, order, headers):
 
     response = await client.get(document.url, headers=headers | {"Range": "bytes=50-60"})
 
-    assert response.status_code == 416
+    assert_error(response, 416, "validation_failed")
+    assert response.headers["content-range"] == "bytes */10"
 
 
-@pytest.mark.parametrize("name", ["page.html", "drawing.svg", "script.js", "data.xml"])
-async def test_active_content_is_served_as_a_binary_attachment(client, order, headers, name):
+async def test_malformed_range_is_a_json_error(client, order, headers):
+    document = await create_document(order)
+
+    response = await client.get(document.url, headers=headers | {"Range": "bytes"})
+
+    assert_error(response, 400, "validation_failed")
+
+
+@pytest.mark.parametrize(
+    "name", ["page.html", "plan.pdf.HTML", "drawing.svg", "drawing.svgz", "script.js", "data.xml"]
+)
+async def test_active_content_is_served_as_bytes(client, order, headers, name):
     document = await create_document(order, name, b"<script></script>")
 
     response = await client.get(document.url, headers=headers)
 
     assert response.headers["content-type"] == "application/octet-stream"
+
+
+@pytest.mark.parametrize("name", ["page.html", "plan.pdf", "photo.png"])
+@pytest.mark.parametrize("range_header", [{}, {"Range": "bytes=0-5"}, {"Range": "bytes=0-1,8-9"}])
+async def test_browser_may_not_render_a_download(client, order, headers, name, range_header):
+    document = await create_document(order, name, b"<script></script>")
+
+    response = await client.get(document.url, headers=headers | range_header)
+
     assert response.headers["content-disposition"].startswith("attachment")
     assert response.headers["x-content-type-options"] == "nosniff"
     assert "sandbox" in response.headers["content-security-policy"]
