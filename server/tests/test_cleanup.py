@@ -1,7 +1,9 @@
 """Tasks are used through their module: collecting a task would read the settings too early."""
 
 import asyncio
+import os
 from datetime import timedelta
+from io import BytesIO
 from uuid import UUID, uuid4
 
 import pytest
@@ -19,11 +21,12 @@ from waldtakt import cleanup
 from waldtakt.accounts.models import LoginSession
 from waldtakt.accounts.password_tokens import PasswordToken
 from waldtakt.celery_app import app as celery_app
-from waldtakt.database import get_current_time
+from waldtakt.database import create_session, get_current_time
 from waldtakt.documents.models import Document
+from waldtakt.documents.service import store_document
 from waldtakt.media.models import Media
 from waldtakt.mutations import Mutation
-from waldtakt.storage import get_file_path
+from waldtakt.storage import get_file_path, get_pending_directory
 from waldtakt.transactions import begin_transaction
 
 
@@ -35,6 +38,12 @@ async def user():
 async def subtract_days(column, days):
     async with begin_transaction() as session:
         await session.execute(update(column.class_).values({column: column - timedelta(days=days)}))
+
+
+def set_pending_age(**age):
+    timestamp = (get_current_time() - timedelta(**age)).timestamp()
+    for path in get_pending_directory("documents").iterdir():
+        os.utime(path, (timestamp, timestamp))
 
 
 def get_photo_path(url):
@@ -108,3 +117,38 @@ async def test_replaced_document_is_deleted_and_the_current_one_kept():
 
     paths = [get_file_path("documents", document.id) for document in documents]
     assert [path.exists() for path in paths] == [False, True]
+
+
+@pytest.mark.parametrize(("age_hours", "is_kept"), [(23, True), (25, False)])
+async def test_file_of_a_rolled_back_transaction_is_kept_for_a_day(age_hours, is_kept):
+    order = await create_order()
+    async with create_session() as session:
+        stored = await store_document(session, order.id, "Hiebsplan.pdf", BytesIO(b"plan"))
+        path = get_file_path("documents", stored.document.id)
+    set_pending_age(hours=age_hours)
+
+    await asyncio.to_thread(cleanup.run_cleanup)
+
+    assert path.exists() == is_kept
+
+
+async def test_committed_file_outlives_the_pending_directorys_content():
+    document = await create_document(await create_order())
+    (get_pending_directory("documents") / "interrupted.tmp").write_bytes(b"%PDF")
+    set_pending_age(days=2)
+
+    await asyncio.to_thread(cleanup.run_cleanup)
+
+    assert get_file_path("documents", document.id).exists()
+    assert list(get_pending_directory("documents").iterdir()) == []
+
+
+async def test_unmarked_file_survives_a_database_without_its_record():
+    path = get_file_path("documents", uuid4())
+    path.parent.mkdir(parents=True, exist_ok=True)
+    path.write_bytes(b"plan")
+    os.utime(path, (0, 0))
+
+    await asyncio.to_thread(cleanup.run_cleanup)
+
+    assert path.exists()

@@ -17,7 +17,7 @@ from waldtakt.errors import ApiError, ErrorCode
 from waldtakt.orders.models import Order
 from waldtakt.orders.service import touch_orders
 from waldtakt.orders.visibility import OrderNotFoundError, check_assigned, select_assigned_order_ids
-from waldtakt.storage import CHUNK_BYTES, get_file_path, write_file
+from waldtakt.storage import CHUNK_BYTES, write_file
 
 MAX_DOCUMENT_BYTES = 500 * 1024 * 1024
 MAX_NAME_LENGTH = 255
@@ -106,7 +106,7 @@ async def store_document(
         size_bytes=size_bytes,
         sha256=sha256,
     )
-    await write_file(get_file_path("documents", document.id), file)
+    await write_file("documents", document.id, file)
     session.add(document)
     await session.flush()
     await touch_orders(session, [order_id])

@@ -9,11 +9,10 @@ from waldtakt.errors import ApiError, ErrorCode
 from waldtakt.media import service
 from waldtakt.media.responses import build_photo_response
 from waldtakt.media.schemas import MediaUpload
-from waldtakt.storage import describe_download
+from waldtakt.storage import MULTIPART_OVERHEAD_BYTES, describe_download
 from waldtakt.transactions import RequestSession
 
 MAX_PHOTO_BYTES = 10 * 1024 * 1024
-MULTIPART_OVERHEAD_BYTES = 16 * 1024
 
 router = APIRouter(tags=["media"])
 

@@ -55,7 +55,7 @@ async def store_photo(session: AsyncSession, user_id: UUID, media_id: UUID, file
             raise ApiError(ErrorCode.ID_CONFLICT, f"Media id {media_id} belongs to another user.")
         return
     photo = await asyncio.get_running_loop().run_in_executor(image_executor, normalize_photo, file)
-    await write_file(get_file_path("media", media_id), BytesIO(photo))
+    await write_file("media", media_id, BytesIO(photo))
 
 
 async def get_visible_photo_path(session: AsyncSession, user_id: UUID, media_id: UUID) -> Path:
