@@ -19,13 +19,15 @@ class Mailbox:
     def __init__(self):
         self.messages = asyncio.Queue()
         self.pending_refusal_count = 0
+        self.refused_links = []
         self.port = None
 
     async def handle_DATA(self, _server, _session, envelope):  # noqa: N802 (aiosmtpd's hook name)
+        message = email.message_from_bytes(envelope.content, policy=email.policy.default)
         if self.pending_refusal_count:
             self.pending_refusal_count -= 1
-            return "451 Try again later"
-        message = email.message_from_bytes(envelope.content, policy=email.policy.default)
+            self.refused_links.append(extract_link_path(message))
+            return f"451 Suspicious link {self.refused_links[-1]}"
         self.messages.put_nowait(message)
         return "250 OK"
 
@@ -39,20 +41,29 @@ def extract_link_path(message):
 
 
 @asynccontextmanager
-async def run_smtp_sink():
+async def run_smtp_sink(*, implicit_tls_context=None, **smtp_options):
     mailbox = Mailbox()
-    loop = asyncio.get_running_loop()
-    server = await loop.create_server(lambda: SMTP(mailbox, hostname="localhost"), "127.0.0.1", 0)
+    server = await asyncio.get_running_loop().create_server(
+        lambda: SMTP(mailbox, hostname="localhost", **smtp_options),
+        "127.0.0.1",
+        0,
+        ssl=implicit_tls_context,
+    )
     mailbox.port = server.sockets[0].getsockname()[1]
     async with server:
         yield mailbox
 
 
 @asynccontextmanager
-async def run_celery_worker(smtp_port):
+async def run_celery_worker(smtp_port, log_file=None):
     arguments = ["--app", "waldtakt.celery_app", "worker", "--concurrency", "1", "--without-mingle"]
     environment = os.environ | {"SMTP_PORT": str(smtp_port), "SMTP_SECURITY": "none"}
-    process = subprocess.Popen([sys.executable, "-m", "celery", *arguments], env=environment)
+    process = subprocess.Popen(
+        [sys.executable, "-m", "celery", *arguments, "--loglevel", "DEBUG"],
+        env=environment,
+        stdout=log_file,
+        stderr=log_file,
+    )
     try:
         yield
     finally:

@@ -17,10 +17,13 @@ from sqlalchemy import (
     SQLColumnExpression,
     Text,
     any_,
+    event,
     literal,
     make_url,
 )
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
+from sqlalchemy.engine import ExceptionContext
+from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, registry
 
@@ -74,8 +77,15 @@ def build_driver_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
+def hide_row_values(context: ExceptionContext) -> None:
+    """Remove the DETAIL of a constraint violation, in which PostgreSQL quotes the row."""
+    if isinstance(context.sqlalchemy_exception, IntegrityError):
+        for error in (context.original_exception, context.sqlalchemy_exception):
+            error.args = (error.args[0].partition("\n")[0],)
+
+
 def create_engine() -> AsyncEngine:
-    return create_async_engine(
+    engine = create_async_engine(
         build_driver_url(get_settings().database_url),
         pool_size=POOL_SIZE,
         max_overflow=0,
@@ -85,6 +95,8 @@ def create_engine() -> AsyncEngine:
         hide_parameters=True,
         connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": SESSION_OPTIONS},
     )
+    event.listen(engine.sync_engine, "handle_error", hide_row_values)
+    return engine
 
 
 @cache

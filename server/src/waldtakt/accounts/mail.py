@@ -15,8 +15,13 @@ from waldtakt.accounts.models import User
 from waldtakt.accounts.rendering import render_template
 from waldtakt.accounts.texts import MailText
 from waldtakt.config import get_settings
+from waldtakt.log_redaction import redact_reset_token
 
 SMTP_TIMEOUT_SECONDS = 30
+
+
+class MailDeliveryError(Exception):
+    pass
 
 
 def build_connection_config() -> ConnectionConfig:
@@ -54,4 +59,8 @@ def build_link_mail(user: User, text: MailText, token: str) -> MessageSchema:
 
 
 async def send_mail(message: MessageSchema) -> None:
-    await FastMail(build_connection_config()).send_message(message)
+    try:
+        await FastMail(build_connection_config()).send_message(message)
+    except Exception as error:
+        # The worker logs the error, and a spam filter's refusal may quote the link.
+        raise MailDeliveryError(redact_reset_token(repr(error))) from None
