@@ -1,8 +1,9 @@
 """An order's boundary: a GeoJSON Polygon or MultiPolygon in WGS84."""
 
+from functools import partial
 from typing import Annotated, Literal
 
-from pydantic import AfterValidator, Field
+from pydantic import AfterValidator, BeforeValidator, Field
 
 from waldtakt.schemas import Latitude, Longitude, Schema
 
@@ -28,24 +29,33 @@ Ring = Annotated[
 Rings = Annotated[list[Ring], Field(min_length=1, max_length=MAX_RINGS, fail_fast=True)]
 
 
+def count_items(value: object, depth: int) -> int:
+    """Count the items that are nested `depth` lists deep in unvalidated input."""
+    if not isinstance(value, list | tuple):
+        return 0
+    return len(value) if depth == 1 else sum(count_items(item, depth - 1) for item in value)
+
+
+def check_vertex_count(coordinates: object, *, depth: int) -> object:
+    """Runs before the positions are validated, which would copy each of them."""
+    vertex_count = count_items(coordinates, depth)
+    if vertex_count > MAX_BOUNDARY_VERTICES:
+        raise ValueError(f"has {vertex_count} vertices; the limit is {MAX_BOUNDARY_VERTICES}")
+    return coordinates
+
+
 class Polygon(Schema):
     type: Literal["Polygon"]
-    coordinates: Rings
+    coordinates: Annotated[Rings, BeforeValidator(partial(check_vertex_count, depth=2))]
 
 
 class MultiPolygon(Schema):
     type: Literal["MultiPolygon"]
-    coordinates: Annotated[list[Rings], Field(min_length=1, max_length=MAX_RINGS, fail_fast=True)]
+    coordinates: Annotated[
+        list[Rings],
+        Field(min_length=1, max_length=MAX_RINGS, fail_fast=True),
+        BeforeValidator(partial(check_vertex_count, depth=3)),
+    ]
 
 
-def check_vertex_count(boundary: Polygon | MultiPolygon) -> Polygon | MultiPolygon:
-    polygons = [boundary.coordinates] if isinstance(boundary, Polygon) else boundary.coordinates
-    vertex_count = sum(len(ring) for rings in polygons for ring in rings)
-    if vertex_count > MAX_BOUNDARY_VERTICES:
-        raise ValueError(f"has {vertex_count} vertices; the limit is {MAX_BOUNDARY_VERTICES}")
-    return boundary
-
-
-Boundary = Annotated[
-    Polygon | MultiPolygon, Field(discriminator="type"), AfterValidator(check_vertex_count)
-]
+Boundary = Annotated[Polygon | MultiPolygon, Field(discriminator="type")]

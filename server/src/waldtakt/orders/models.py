@@ -25,7 +25,7 @@ class OrderSource(StrEnum):
 
 
 class Assignment(Base):
-    """A user's place in an order's crew. It is ended and never deleted."""
+    """A user's membership in an order's crew. It is ended and never deleted."""
 
     __tablename__ = "assignments"
     __table_args__ = (Index(None, "user_id", "order_id"),)
