@@ -7,12 +7,14 @@ import subprocess
 import sys
 from collections import defaultdict
 from contextlib import asynccontextmanager, suppress
+from pathlib import Path
 
 import httpx
 import socketio
 
 TIMEOUT_SECONDS = 10
 STARTUP_TIMEOUT_SECONDS = 60
+POLL_INTERVAL_SECONDS = 0.1
 
 
 def get_unused_port():
@@ -20,23 +22,28 @@ def get_unused_port():
         return listener.getsockname()[1]
 
 
+async def wait_until_serving(url, process):
+    async with httpx.AsyncClient(timeout=STARTUP_TIMEOUT_SECONDS) as client:
+        while process.poll() is None:
+            with suppress(httpx.ConnectError):
+                return await client.get(f"{url}/health")
+            await asyncio.sleep(POLL_INTERVAL_SECONDS)
+    raise RuntimeError(f"The server exited with code {process.returncode}.")
+
+
 @asynccontextmanager
 async def run_server(*, log_file=None, **environment):
-    """Runs a server process on the test database, and yields its address."""
-    # The socket already listens, so the first request simply waits for the start.
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        url = f"http://127.0.0.1:{listener.getsockname()[1]}"
-        arguments = ["--factory", "waldtakt.main:create_app", "--fd", str(listener.fileno())]
-        process = subprocess.Popen(
-            [sys.executable, "-m", "uvicorn", *arguments, "--timeout-graceful-shutdown", "1"],
-            env=os.environ | environment,
-            pass_fds=[listener.fileno()],
-            stdout=log_file,
-            stderr=log_file,
-        )
+    """Runs `waldtakt serve` on the test database, and yields its address."""
+    port = get_unused_port()
+    url = f"http://127.0.0.1:{port}"
+    process = subprocess.Popen(
+        [Path(sys.executable).with_name("waldtakt"), "serve", "--port", str(port)],
+        env=os.environ | environment,
+        stdout=log_file,
+        stderr=log_file,
+    )
     try:
-        async with httpx.AsyncClient(timeout=STARTUP_TIMEOUT_SECONDS) as client:
-            await client.get(f"{url}/health")
+        await asyncio.wait_for(wait_until_serving(url, process), STARTUP_TIMEOUT_SECONDS)
         yield url
     finally:
         process.terminate()
