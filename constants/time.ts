@@ -3,7 +3,7 @@ export const MAX_ENTRY_DURATION_MIN = 16 * 60;
 /** From this elapsed time on, a timer was probably left running. */
 export const LONG_TIMER_MIN = 12 * 60;
 export const DEFAULT_START_TIME = '07:00';
-export const BREAK_PRESETS_MIN = [0, 30, 45, 60];
+export const BREAK_PRESETS_MIN = [0, 30, 45];
 export const MAX_RETURN_COMMENT_LENGTH = 1000;
 /** Start and Stop appear in the same position, so the second tap of a double tap is ignored. */
 export const TIMER_COOLDOWN_MS = 600;

@@ -17,13 +17,13 @@ export type LocalTime = string;
 /** `2027-W02` */
 export type Week = string;
 
-export const MINUTE_MS = 60_000;
+const MINUTE_MS = 60_000;
 
 const DATE_FORMAT = 'YYYY-MM-DD';
 const TIME_FORMAT = 'HH:mm';
 const WEEK_FORMAT = 'GGGG-[W]WW';
 
-export function toCompanyMoment(instant: Instant, timeZone: string): Moment {
+function toCompanyMoment(instant: Instant, timeZone: string): Moment {
   return moment.tz(new Date(instant), timeZone);
 }
 

@@ -41,7 +41,7 @@ function getSplitEntries(
   }
   const baseByRole = {
     leading: workEntry,
-    machine: { ...machineEntry, status: workEntry.status, returnComment: workEntry.returnComment },
+    machine: machineEntry,
     trailing: { ...workEntry, id: trailingEntryId },
   };
   const parts = getSplitParts(workEntry, machineEntry).map(({ role, ...changes }) =>

@@ -1,6 +1,7 @@
 import { toCompanyDate } from '@/scripts/lib/companyTime';
 
 import { expect, test } from './support';
+import { pickOption } from './support/actionSheet';
 import {
   createWorker,
   getButton,
@@ -93,7 +94,7 @@ test('machine time inside a work entry splits it and keeps the break once', asyn
   await pickValue(phone, 'Start', '07:00');
   await pickValue(phone, 'End', '15:00');
   await phone.page.getByRole('radio', { name: 'Machine' }).click();
-  await getButton(phone, machine.name).click();
+  await pickOption(phone.page, machine.name);
   await getButton(phone, 'Save').click();
   await getButton(phone, 'Split and save').click();
 

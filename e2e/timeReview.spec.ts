@@ -55,8 +55,8 @@ test("two taps from the Dashboard approve one person's previous week", async ({
 }) => {
   const worker = await createWorker(office);
   const entry = await worker.bookEntry('2026-11-13', '07:00', '12:00');
-  await worker.submitEntries([entry], '2026-W46');
   await phone.signIn(await office.createUser({ role: 'lead', displayName: 'Anna Keller' }));
+  await worker.submitEntries([entry], '2026-W46');
 
   await getButton(phone, /Week 46: 1 person to review/).click();
   await getButton(phone, 'Approve all: Jonas Becker').click();

@@ -48,7 +48,10 @@ export default function MemberCard({ week, member, canReview }: Props) {
     );
   }
 
-  async function handleReturn(returnedEntries: TimeEntry[], comment: string): Promise<void> {
+  async function handleReturn(
+    returnedEntries: readonly TimeEntry[],
+    comment: string,
+  ): Promise<void> {
     await returnEntries(returnedEntries, comment);
     setEntriesToReturn(null);
     showToast(t('time.review.returnedTo', { name }));
@@ -88,7 +91,7 @@ export default function MemberCard({ week, member, canReview }: Props) {
         <ReturnSheet
           name={name}
           entries={entriesToReturn.filter(isFinished)}
-          onReturn={handleReturn}
+          onReturn={(comment) => handleReturn(entriesToReturn, comment)}
           onClose={() => setEntriesToReturn(null)}
         />
       )}

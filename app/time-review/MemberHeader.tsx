@@ -10,12 +10,14 @@ import { COMPACT_MAX_FONT_SCALE, spacing } from '@/constants/theme';
 import { filterByStatus, getReviewState, type TeamMemberTime } from '@/domain/teamReview';
 import { sumDurations } from '@/domain/timeTotals';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 
 type Props = { member: TeamMemberTime; isExpanded: boolean; onPress: () => void };
 
 export default function MemberHeader({ member, isExpanded, onPress }: Props) {
   const { t } = useTranslation();
   const { formatDateTime, formatDuration } = useFormat();
+  const isNarrow = useIsNarrow();
   const { user, entries, lastSyncedAt } = member;
   const state = getReviewState(member);
   const returnedCount = filterByStatus(entries, 'returned').length;
@@ -36,7 +38,9 @@ export default function MemberHeader({ member, isExpanded, onPress }: Props) {
       subtitle={subtitles[state]}
       aria-expanded={isExpanded}
       leading={
-        <Avatar name={user.displayName} tone={state === 'notSubmitted' ? 'neutral' : undefined} />
+        !isNarrow && (
+          <Avatar name={user.displayName} tone={state === 'notSubmitted' ? 'neutral' : undefined} />
+        )
       }
       trailing={
         <View style={styles.trailing}>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import Button from '@/components/Button';
 import ButtonRow from '@/components/ButtonRow';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 
 type Props = {
   /** The person or entry, for the accessible names. */
@@ -20,6 +21,8 @@ export default function ReviewButtons({
   onReturn,
 }: Props) {
   const { t } = useTranslation();
+  // Without icons, an entry's two buttons fit side by side on a small phone.
+  const hasIcons = !useIsNarrow() || isWholeWeek;
   const returnLabel = t('time.review.return');
   const approveLabel = t(isWholeWeek ? 'time.review.approveAll' : 'time.review.approve');
   const sharedProps = { grow: true, compact: !isWholeWeek, disabled };
@@ -29,7 +32,7 @@ export default function ReviewButtons({
       <Button
         label={returnLabel}
         aria-label={`${returnLabel}: ${subject}`}
-        icon="arrow-undo-outline"
+        icon={hasIcons ? 'arrow-undo-outline' : undefined}
         variant={isWholeWeek ? 'secondary' : 'text'}
         onPress={onReturn}
         {...sharedProps}
@@ -37,7 +40,7 @@ export default function ReviewButtons({
       <Button
         label={approveLabel}
         aria-label={`${approveLabel}: ${subject}`}
-        icon="checkmark"
+        icon={hasIcons ? 'checkmark' : undefined}
         variant={isWholeWeek ? 'primary' : 'secondary'}
         onPress={onApprove}
         {...sharedProps}

@@ -28,8 +28,8 @@ import { joinParts, useEntryLabels } from './useEntryLabels';
 
 export default function NewTimeEntryScreen({ route: { params } }: ScreenProps<'NewTimeEntry'>) {
   const { t } = useTranslation();
-  const { timeZone, formatDate, formatDateTime, formatDuration } = useFormat();
-  const { formatHours } = useEntryLabels();
+  const { timeZone, formatDate, formatDuration } = useFormat();
+  const { formatHours, formatTimerStart } = useEntryLabels();
   const { createEntry, splitEntry } = useTimeActions();
   const showWeek = useShowWeek();
   const timer = useRunningTimer();
@@ -82,7 +82,7 @@ export default function NewTimeEntryScreen({ route: { params } }: ScreenProps<'N
         <Banner
           tone="warning"
           icon="stopwatch-outline"
-          title={t('time.week.running', { time: formatDateTime(timer.start) })}
+          title={t('time.week.running', { time: formatTimerStart(timer.start) })}
         />
       )}
       {canCopyDay && !isTimerDay && (

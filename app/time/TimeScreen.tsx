@@ -5,14 +5,17 @@ import { useTranslation } from 'react-i18next';
 import Banner from '@/components/Banner';
 import Button from '@/components/Button';
 import EmptyState from '@/components/EmptyState';
+import IconButton from '@/components/IconButton';
 import ListCard from '@/components/ListCard';
 import ListRow from '@/components/ListRow';
 import QueryState from '@/components/QueryState';
 import Screen from '@/components/Screen';
 import { getWeek } from '@/domain/calendar';
 import { isBooked } from '@/domain/timeChanges';
+import { isEditable } from '@/domain/timeEntries';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useRefresh } from '@/hooks/useSync';
 import {
   useCurrentWeek,
@@ -22,7 +25,8 @@ import {
 } from '@/hooks/useTimeEntries';
 import type { TabRoutes } from '@/types/routes';
 
-import { formatOrderLabel } from './useEntryLabels';
+import { formatOrderLabel, useEntryLabels } from './useEntryLabels';
+import ReturnedWeekBanner from './week/ReturnedWeekBanner';
 import SubmitWeekButton from './week/SubmitWeekButton';
 import WeekChart from './week/WeekChart';
 import WeekEntries from './week/WeekEntries';
@@ -32,8 +36,10 @@ export default function TimeScreen({ route, navigation }: BottomTabScreenProps<T
   const { t } = useTranslation();
   const rootNavigation = useNavigation();
   const { role } = useCurrentUser();
-  const { timeZone, formatDateTime } = useFormat();
+  const { timeZone } = useFormat();
+  const { formatTimerStart } = useEntryLabels();
   const { refresh } = useRefresh();
+  const isNarrow = useIsNarrow();
   const timer = useRunningTimer();
   const currentWeek = useCurrentWeek();
   const week = route.params?.week ?? currentWeek;
@@ -44,7 +50,7 @@ export default function TimeScreen({ route, navigation }: BottomTabScreenProps<T
   const previousEntry = nearbyEntries.findLast(
     (entry) => isBooked(entry) && getWeek(entry.start, timeZone) < week,
   );
-  const returnedCount = entries.filter(({ status }) => status === 'returned').length;
+  const canSubmit = entries.filter(isBooked).some(isEditable);
 
   function renderEntries() {
     if (entries.length > 0) {
@@ -62,30 +68,23 @@ export default function TimeScreen({ route, navigation }: BottomTabScreenProps<T
     );
   }
 
+  const addProps = {
+    label: t('time.week.add'),
+    icon: 'add',
+    variant: canSubmit ? 'secondary' : 'primary',
+    onPress: () => rootNavigation.navigate('NewTimeEntry', { week }),
+  } as const;
   const footer = (
     <>
-      <Button
-        label={t('time.week.add')}
-        icon="add"
-        variant="secondary"
-        grow
-        onPress={() => rootNavigation.navigate('NewTimeEntry', { week })}
-      />
-      <SubmitWeekButton week={week} entries={entries} />
+      {isNarrow && canSubmit ? <IconButton large {...addProps} /> : <Button grow {...addProps} />}
+      {canSubmit && <SubmitWeekButton week={week} entries={entries} />}
     </>
   );
 
   return (
     <Screen title={t('time.title')} footer={footer} onRefresh={refresh}>
       <WeekNavigator week={week} onChange={(newWeek) => navigation.setParams({ week: newWeek })} />
-      {returnedCount > 0 && (
-        <Banner
-          tone="error"
-          icon="arrow-undo-outline"
-          title={t('time.returned.title', { count: returnedCount })}
-          message={t('time.returned.resubmitHint')}
-        />
-      )}
+      <ReturnedWeekBanner week={week} entries={entries} />
       {!weekQuery.data && entries.length > 0 && (
         <Banner tone="neutral" icon="cloud-offline-outline" title={t('time.week.incomplete')} />
       )}
@@ -95,7 +94,7 @@ export default function TimeScreen({ route, navigation }: BottomTabScreenProps<T
       {timer && getWeek(timer.start, timeZone) === week && (
         <Banner
           icon="stopwatch-outline"
-          title={t('time.week.running', { time: formatDateTime(timer.start) })}
+          title={t('time.week.running', { time: formatTimerStart(timer.start) })}
           message={formatOrderLabel(timer)}
           onPress={() => navigation.navigate('Dashboard')}
         />

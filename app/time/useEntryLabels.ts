@@ -38,6 +38,11 @@ export function useEntryLabels() {
   return {
     formatInterval,
     formatStartDate,
+    /** `06:45` today, else `Fri, 8 Jan, 06:45`. */
+    formatTimerStart: (start: string) =>
+      getLocalDate(start, timeZone) === getLocalDate(Date.now(), timeZone)
+        ? formatTime(start)
+        : `${formatStartDate(start)}, ${formatTime(start)}`,
     formatDayAndInterval: (interval: Interval) =>
       joinParts(formatStartDate(interval.start), formatInterval(interval)),
     formatHours: (durationMin: number) =>

@@ -4,6 +4,7 @@ import { addDays, getMonday, getWeekOfDate } from '@/domain/calendar';
 import { getToday } from '@/scripts/lib/companyTime';
 
 import type { Phone } from '../support';
+import { pickOption } from '../support/actionSheet';
 import { DEMO_ORDERS, DEMO_USERS, expect, test } from '../support/screenshots';
 import { getButton, pickValue } from '../support/time';
 
@@ -19,6 +20,7 @@ const getEntryRow = (phone: Phone, interval: string) => getButton(phone, new Reg
 
 test('timer', async ({ phone, t, capture }) => {
   await phone.signIn(DEMO_USERS.jonas);
+  await capture('timer-continue');
   await getButton(phone, t('time.timer.continueWith', { activity: 'Harvester 1' })).click();
   await expect(getButton(phone, t('time.timer.stop'))).toBeVisible();
   await phone.goOffline();
@@ -75,7 +77,7 @@ test('split and submit', async ({ phone, t, capture }) => {
   await pickValue(phone, t('time.form.start'), '08:00', t('common.done'));
   await pickValue(phone, t('time.form.end'), '14:00', t('common.done'));
   await phone.page.getByRole('radio', { name: t('time.types.machine') }).click();
-  await getButton(phone, 'Harvester 1').click();
+  await pickOption(phone.page, 'Harvester 1');
   await getButton(phone, t('common.save')).click();
   await phone.getByText(t('errors.time_entry_overlap')).scrollIntoViewIfNeeded();
   await capture('time-entry-split');

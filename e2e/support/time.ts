@@ -17,8 +17,8 @@ export const START_TIME = toCompanyDate(TODAY, '16:00');
 type EntryFields = Partial<Schemas['TimeEntryCreate']>;
 
 /** A user with one order that is due today, and functions that book time as that user. */
-export async function createWorker(office: Office, fields: Partial<Schemas['ErpUserInput']> = {}) {
-  const user: TestUser = await office.createUser(fields);
+export async function createWorker(office: Office) {
+  const user: TestUser = await office.createUser();
   const order = await office.createOrder({ assignees: [user], dueDate: TODAY });
   const api: UserClient = await office.signInAs(user);
 

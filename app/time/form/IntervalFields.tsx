@@ -9,7 +9,7 @@ import Field from '@/components/Field';
 import Text from '@/components/Text';
 import TextField from '@/components/TextField';
 import { spacing } from '@/constants/theme';
-import { getLocalDate, type LocalDate, type LocalTime } from '@/domain/calendar';
+import { addDays, getLocalDate, type LocalDate, type LocalTime } from '@/domain/calendar';
 import { findOverlaps, getDurationMin } from '@/domain/timeEntries';
 import { toDurationFields } from '@/domain/timeForm';
 import { useFormat } from '@/hooks/useFormat';
@@ -87,14 +87,7 @@ export default function IntervalFields({ state, proposeStart, readOnly }: Props)
         readOnly={readOnly}
       />
       <View style={styles.times}>
-        <Field
-          error={getError('startTime') ?? getError('endTime')}
-          hint={
-            endDate === fields.date
-              ? undefined
-              : t('time.form.endsLater', { date: formatDate(endDate) })
-          }
-        >
+        <Field error={getError('startTime') ?? getError('endTime')}>
           <ButtonRow>
             <DateField
               mode="time"
@@ -121,6 +114,13 @@ export default function IntervalFields({ state, proposeStart, readOnly }: Props)
             )}
           </ButtonRow>
         </Field>
+        {endDate !== fields.date && (
+          <Text variant="small" color="textSecondary">
+            {t(endDate === addDays(fields.date, 1) ? 'time.form.endsNextDay' : 'time.form.endsOn', {
+              date: formatDate(endDate),
+            })}
+          </Text>
+        )}
         {overlaps.map((entry) => (
           <Text key={entry.id} variant="small" color="textSecondary">
             {joinParts(formatInterval(entry), entry.orderTitle)}

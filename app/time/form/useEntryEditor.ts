@@ -26,7 +26,7 @@ export function useEntryEditor({ draftKey, ...options }: Options) {
   const { orders } = useOrders();
   const draft = useDraft<TimeForm>(draftKey);
   const [pristineFields] = useState(options.defaultValues);
-  const state = useTimeForm({ ...options, defaultValues: draft.initialValue ?? pristineFields });
+  const state = useTimeForm({ ...options, defaultValues: getInitialFields() });
   const isDirty = !shallow(state.fields, pristineFields);
   const { allowLeave } = useDiscardGuard(isDirty, draft.clear);
   const isCommittedRef = useRef(false);
@@ -44,6 +44,11 @@ export function useEntryEditor({ draftKey, ...options }: Options) {
     if (options.original?.orderId !== orderId) return undefined;
     const { orderNumber, orderTitle } = options.original;
     return { orderNumber, orderTitle };
+  }
+
+  function getInitialFields(): TimeForm {
+    const fields = draft.initialValue ?? pristineFields;
+    return getOrderLabel(fields.orderId) ? fields : { ...fields, orderId: '' };
   }
 
   /** Runs `write` at most once for this form, then leaves it. A failed write keeps the input. */

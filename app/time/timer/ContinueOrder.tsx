@@ -5,6 +5,7 @@ import Button from '@/components/Button';
 import ButtonRow from '@/components/ButtonRow';
 import Text from '@/components/Text';
 import { spacing } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import type { Order } from '@/types/models';
 
 import { useActivityPicker } from '../useActivityPicker';
@@ -17,6 +18,7 @@ type Props = { order: Order; controls: TimerControls };
 export default function ContinueOrder({ order, controls: { entries, startTimer } }: Props) {
   const { t } = useTranslation();
   const { activeMachines, pickMachine } = useActivityPicker();
+  const isNarrow = useIsNarrow();
   const lastMachineId = entries.findLast((entry) => entry.machineId)?.machineId;
   const lastMachine = activeMachines.find(({ id }) => id === lastMachineId);
   const workLabel = t('time.types.work');
@@ -33,7 +35,7 @@ export default function ContinueOrder({ order, controls: { entries, startTimer }
         <Text variant="label" color="onTimerCard">
           {t('time.timer.continue')}
         </Text>
-        <Text variant="title" color="onTimerCard">
+        <Text variant={isNarrow ? 'heading' : 'title'} color="onTimerCard">
           {order.title}
         </Text>
         <Text color="onTimerCard">{joinParts(order.number, order.locationName)}</Text>

@@ -18,7 +18,7 @@ import BreakField from '../form/BreakField';
 import FormSummary from '../form/FormSummary';
 import IntervalFields from '../form/IntervalFields';
 import { useTimeForm } from '../form/useTimeForm';
-import { formatOrderLabel } from '../useEntryLabels';
+import { useEntryLabels } from '../useEntryLabels';
 import type { StopRequest } from './useTimerControls';
 
 type Props = {
@@ -30,7 +30,8 @@ type Props = {
 
 export default function CorrectionSheet({ request: { timer, tappedAt }, onStop, onClose }: Props) {
   const { t } = useTranslation();
-  const { timeZone, formatDateTime, formatDuration } = useFormat();
+  const { timeZone, formatDuration } = useFormat();
+  const { formatTimerStart } = useEntryLabels();
   const confirm = useConfirm();
   const confirmDiscard = useConfirmDiscard();
   const stopValues = getStopValues(timer, tappedAt);
@@ -63,10 +64,10 @@ export default function CorrectionSheet({ request: { timer, tappedAt }, onStop, 
       <Banner
         tone="warning"
         icon="stopwatch-outline"
-        title={formatOrderLabel(timer)}
+        title={timer.orderTitle}
         message={t('time.correction.summary', {
           duration: formatDuration(elapsedMin),
-          start: formatDateTime(timer.start),
+          start: formatTimerStart(timer.start),
         })}
       />
       <IntervalFields state={state} />

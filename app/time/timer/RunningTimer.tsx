@@ -9,14 +9,13 @@ import Icon from '@/components/Icon';
 import Text from '@/components/Text';
 import Touchable from '@/components/Touchable';
 import { spacing, touchTarget } from '@/constants/theme';
-import { getLocalDate } from '@/domain/calendar';
 import { isRunningLong } from '@/domain/timer';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 import type { TimeEntry } from '@/types/models';
 
 import { useActivityPicker } from '../useActivityPicker';
-import { formatOrderLabel, joinParts, useEntryLabels } from '../useEntryLabels';
+import { formatOrderLabel, useEntryLabels } from '../useEntryLabels';
 import TimerClock from './TimerClock';
 import type { TimerControls } from './useTimerControls';
 
@@ -25,16 +24,14 @@ type Props = { timer: TimeEntry; controls: TimerControls };
 export default function RunningTimer({ timer, controls }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { timeZone, formatTime, formatDateTime } = useFormat();
-  const { getMachineName, formatBreak } = useEntryLabels();
+  const { formatTime } = useFormat();
+  const { getMachineName, formatBreak, formatTimerStart } = useEntryLabels();
   const { activeMachines, pickActivity } = useActivityPicker();
   const now = useNow();
 
   const { breakStartedAt } = timer;
   const activity = getMachineName(timer.machineId) ?? t('time.types.work');
   const canSwitch = activeMachines.length > 0 || timer.type === 'machine';
-  const isStartedToday = getLocalDate(timer.start, timeZone) >= getLocalDate(now, timeZone);
-  const startLabel = isStartedToday ? formatTime(timer.start) : formatDateTime(timer.start);
 
   async function handleSwitch(): Promise<void> {
     const machineId = await pickActivity();
@@ -60,17 +57,20 @@ export default function RunningTimer({ timer, controls }: Props) {
           </Text>
           {canSwitch && <Icon name="chevron-down" size={16} color="onTimerCard" />}
         </Touchable>
-        <Text variant="label" color="onTimerCard" tabular>
+        <Text variant="label" color="onTimerCard" tabular style={styles.since}>
           {breakStartedAt
             ? t('time.timer.onBreak', { time: formatTime(breakStartedAt) })
-            : t('time.timer.since', { time: startLabel })}
+            : t('time.timer.since', { time: formatTimerStart(timer.start) })}
         </Text>
       </View>
       <Touchable onPress={() => navigation.navigate('OrderDetail', { orderId: timer.orderId })}>
-        <TimerClock timer={timer} />
-        <Text color="onTimerCard">
-          {joinParts(formatOrderLabel(timer), formatBreak(timer.breakMin))}
-        </Text>
+        <View style={styles.clock}>
+          <TimerClock timer={timer} />
+          <Text variant="small" color="onTimerCard">
+            {formatBreak(timer.breakMin)}
+          </Text>
+        </View>
+        <Text color="onTimerCard">{formatOrderLabel(timer)}</Text>
       </Touchable>
       {isRunningLong(timer, now) && (
         <Banner
@@ -83,14 +83,14 @@ export default function RunningTimer({ timer, controls }: Props) {
         <Button
           label={t(breakStartedAt ? 'time.timer.resume' : 'time.timer.break')}
           icon={breakStartedAt ? 'play' : 'cafe-outline'}
-          variant="timerSecondary"
+          variant={breakStartedAt ? 'timerPrimary' : 'timerSecondary'}
           grow
           onPress={controls.toggleBreak}
         />
         <Button
           label={t('time.timer.stop')}
           icon="stop"
-          variant="timerPrimary"
+          variant={breakStartedAt ? 'timerSecondary' : 'timerPrimary'}
           grow
           onPress={controls.stopTimer}
         />
@@ -116,6 +116,13 @@ const styles = StyleSheet.create({
     gap: 6,
     maxWidth: '100%',
     minHeight: touchTarget.minimum,
+  },
+  since: { paddingVertical: spacing.sm },
+  clock: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
   },
   shrink: { flexShrink: 1 },
 });

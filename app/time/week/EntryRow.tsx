@@ -9,6 +9,7 @@ import { spacing, type ColorName } from '@/constants/theme';
 import type { LocalTimeEntry } from '@/domain/timeChanges';
 import type { Interval } from '@/domain/timeEntries';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import type { TimeEntry } from '@/types/models';
 
 import { joinParts, TYPE_ICONS, useEntryLabels } from '../useEntryLabels';
@@ -31,12 +32,15 @@ export default function EntryRow({ entry, onPress }: Props) {
   const { t } = useTranslation();
   const { formatDuration } = useFormat();
   const { formatInterval, formatBreak, getMachineName } = useEntryLabels();
+  const isNarrow = useIsNarrow();
   const isRefused = entry.syncState === 'failed';
   const Row = onPress ? Touchable : View;
 
   return (
     <Row onPress={onPress} style={styles.row}>
-      <IconCircle icon={TYPE_ICONS[entry.type]} tone={isRefused ? 'error' : 'primary'} />
+      {!isNarrow && (
+        <IconCircle icon={TYPE_ICONS[entry.type]} tone={isRefused ? 'error' : 'primary'} />
+      )}
       <View style={styles.texts}>
         <View style={styles.titleLine}>
           <Text variant="strong" style={styles.title}>
@@ -91,9 +95,15 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
   texts: { flex: 1, gap: 2 },
   titleLine: { flexDirection: 'row', gap: spacing.sm },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   refused: { textDecorationLine: 'line-through' },
-  detailLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: 2 },
+  detailLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
+    rowGap: 2,
+  },
   details: { flexGrow: 1, flexShrink: 1 },
   mark: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

@@ -49,12 +49,5 @@ export default function SubmitWeekButton({ week, entries }: Props) {
     }
   }
 
-  return (
-    <Button
-      label={t('time.submit.action')}
-      grow
-      disabled={openEntries.length === 0}
-      onPress={handleSubmit}
-    />
-  );
+  return <Button label={t('time.submit.action')} grow onPress={handleSubmit} />;
 }

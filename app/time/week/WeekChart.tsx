@@ -3,11 +3,12 @@ import { View } from 'react-native';
 
 import Card from '@/components/Card';
 import Text from '@/components/Text';
-import { radius, spacing, type ColorName } from '@/constants/theme';
+import { COMPACT_MAX_FONT_SCALE, radius, spacing, type ColorName } from '@/constants/theme';
 import { getLocalDate, getWeekDates, type Week } from '@/domain/calendar';
 import { getTotals, groupByDay } from '@/domain/timeTotals';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useNow } from '@/hooks/useNow';
 import { createStyles, useTheme } from '@/hooks/useTheme';
 import type { TimeEntry } from '@/types/models';
@@ -25,6 +26,7 @@ export default function WeekChart({ week, entries }: Props) {
   const { dailyTargetMin } = useCurrentUser();
   const { timeZone, formatDate, formatDuration } = useFormat();
   const today = getLocalDate(useNow(), timeZone);
+  const isNarrow = useIsNarrow();
   const weekTotals = getTotals(entries);
   const days = groupByDay(entries, timeZone);
   const columns = getWeekDates(week).map((date) => ({
@@ -38,12 +40,12 @@ export default function WeekChart({ week, entries }: Props) {
     <Card style={styles.card}>
       <View style={styles.totals}>
         <Total
-          label={t('time.week.workTotal')}
+          label={t(isNarrow ? 'time.types.work' : 'time.week.workTotal')}
           durationMin={weekTotals.workMin}
           color="chartWork"
         />
         <Total
-          label={t('time.week.machineTotal')}
+          label={t(isNarrow ? 'time.types.machine' : 'time.week.machineTotal')}
           durationMin={weekTotals.machineMin}
           color="chartMachine"
         />
@@ -98,7 +100,7 @@ function Total({ label, durationMin, color }: TotalProps) {
           {label}
         </Text>
       </View>
-      <Text variant="title" tabular>
+      <Text variant="title" tabular maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
         {duration}
       </Text>
     </View>
