@@ -120,7 +120,7 @@ test('stopping a timer that another device has stopped becomes a notice with the
   await phone.waitUntilSynced();
   await getButton(phone, 'Synced').click();
 
-  await expect(phone.getByText(/07:00–16:00 · 9:00 h/)).toBeVisible();
+  await expect(phone.getByText(/07:00–16:00 · 9:00\sh/)).toBeVisible();
   expect(await worker.listEntries()).toMatchObject([{ durationMin: 300 }]);
 });
 

@@ -100,6 +100,6 @@ export default function MemberCard({ week, member, canReview }: Props) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingVertical: spacing.xs },
+  card: { gap: 0, paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
   review: { gap: spacing.sm, paddingBottom: spacing.md },
 });

@@ -88,9 +88,7 @@ export default function TimeScreen({ route, navigation }: BottomTabScreenProps<T
       {!weekQuery.data && entries.length > 0 && (
         <Banner tone="neutral" icon="cloud-offline-outline" title={t('time.week.incomplete')} />
       )}
-      {(weekQuery.data || entries.length > 0) && (
-        <WeekChart week={week} entries={entries.filter(isBooked)} />
-      )}
+      {entries.length > 0 && <WeekChart week={week} entries={entries.filter(isBooked)} />}
       {timer && getWeek(timer.start, timeZone) === week && (
         <Banner
           icon="stopwatch-outline"

@@ -3,7 +3,8 @@ import type en from '@/locales/en/time';
 export default {
   title: 'Zeiten',
   choose: 'Auswählen',
-  hours: '{{duration}} h',
+  // No-break spaces keep a value and its unit on one line.
+  hours: '{{duration}}\u00a0h',
   total: 'Gesamt',
   types: { work: 'Arbeit', machine: 'Maschine' },
   statuses: {
@@ -13,7 +14,6 @@ export default {
     returned: 'Zurückgegeben',
   },
   refused: 'Nicht gebucht',
-  // No-break spaces keep the phrase on one line.
   breakLength: '{{count}}\u00a0min\u00a0Pause',
   entryCount_one: '{{count}} Eintrag',
   entryCount_other: '{{count}} Einträge',
@@ -70,8 +70,8 @@ export default {
     end: 'Ende',
     hours: 'Stunden',
     minutes: 'Minuten',
-    enterDuration: 'Stattdessen Dauer eingeben',
-    enterEnd: 'Stattdessen Ende eingeben',
+    enterDuration: 'Dauer eingeben',
+    enterEnd: 'Ende eingeben',
     endsOn: 'Endet am {{date}}',
     endsNextDay: 'Endet am Folgetag, {{date}}',
     break: 'Pause',

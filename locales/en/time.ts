@@ -1,12 +1,12 @@
 export default {
   title: 'Time',
   choose: 'Choose',
-  hours: '{{duration}} h',
+  // No-break spaces keep a value and its unit on one line.
+  hours: '{{duration}}\u00a0h',
   total: 'Total',
   types: { work: 'Work', machine: 'Machine' },
   statuses: { draft: 'Draft', submitted: 'Submitted', approved: 'Approved', returned: 'Returned' },
   refused: 'Not booked',
-  // No-break spaces keep the phrase on one line.
   breakLength: '{{count}}\u00a0min\u00a0break',
   entryCount_one: '{{count}} entry',
   entryCount_other: '{{count}} entries',

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import Button from '@/components/Button';
 import ButtonRow from '@/components/ButtonRow';
@@ -24,11 +24,14 @@ type Props = {
   readOnly?: boolean;
 };
 
+const COUNT_FIELD_WIDTH = 70;
+
 /** The date, and either start and end or start and duration. */
 export default function IntervalFields({ state, proposeStart, readOnly }: Props) {
   const { t } = useTranslation();
   const { timeZone, formatDate, formatTime } = useFormat();
   const { formatInterval } = useEntryLabels();
+  const { fontScale } = useWindowDimensions();
   const [isStartPicked, setIsStartPicked] = useState(false);
   const { form, fields, values, others, hasOverlap, getError } = state;
   const isDuration = fields.endInput === 'duration';
@@ -74,7 +77,7 @@ export default function IntervalFields({ state, proposeStart, readOnly }: Props)
       inputMode="numeric"
       maxLength={2}
       selectTextOnFocus
-      style={styles.countField}
+      style={{ flexGrow: 1, flexBasis: COUNT_FIELD_WIDTH * fontScale }}
     />
   );
 
@@ -143,6 +146,5 @@ export default function IntervalFields({ state, proposeStart, readOnly }: Props)
 const styles = StyleSheet.create({
   times: { gap: spacing.xs },
   timeField: { flexGrow: 1, minWidth: 120 },
-  countField: { flexGrow: 1, flexBasis: 70 },
   modeButton: { alignSelf: 'flex-start', marginBottom: -spacing.sm },
 });

@@ -35,7 +35,11 @@ export default function ContinueOrder({ order, controls: { entries, startTimer }
         <Text variant="label" color="onTimerCard">
           {t('time.timer.continue')}
         </Text>
-        <Text variant={isNarrow ? 'heading' : 'title'} color="onTimerCard">
+        <Text
+          variant={isNarrow ? 'heading' : 'title'}
+          maxFontSizeMultiplier={1.5}
+          color="onTimerCard"
+        >
           {order.title}
         </Text>
         <Text color="onTimerCard">{joinParts(order.number, order.locationName)}</Text>

@@ -72,13 +72,6 @@ export default function RunningTimer({ timer, controls }: Props) {
         </View>
         <Text color="onTimerCard">{formatOrderLabel(timer)}</Text>
       </Touchable>
-      {isRunningLong(timer, now) && (
-        <Banner
-          tone="warning"
-          title={t('time.timer.longTitle')}
-          message={t('time.timer.longMessage')}
-        />
-      )}
       <ButtonRow>
         <Button
           label={t(breakStartedAt ? 'time.timer.resume' : 'time.timer.break')}
@@ -95,6 +88,13 @@ export default function RunningTimer({ timer, controls }: Props) {
           onPress={controls.stopTimer}
         />
       </ButtonRow>
+      {isRunningLong(timer, now) && (
+        <Banner
+          tone="warning"
+          title={t('time.timer.longTitle')}
+          message={t('time.timer.longMessage')}
+        />
+      )}
     </>
   );
 }

@@ -42,16 +42,16 @@ export default function EntryRow({ entry, onPress }: Props) {
         <IconCircle icon={TYPE_ICONS[entry.type]} tone={isRefused ? 'error' : 'primary'} />
       )}
       <View style={styles.texts}>
-        <View style={styles.titleLine}>
-          <Text variant="strong" style={styles.title}>
+        <View style={isNarrow ? styles.wrappingLine : styles.titleLine}>
+          <Text variant="strong" style={styles.text}>
             {entry.orderTitle}
           </Text>
           <Text variant="strong" tabular style={isRefused && styles.refused}>
             {formatDuration(entry.durationMin)}
           </Text>
         </View>
-        <View style={styles.detailLine}>
-          <Text variant="small" color="textSecondary" style={styles.details}>
+        <View style={styles.wrappingLine}>
+          <Text variant="small" color="textSecondary" style={styles.text}>
             {joinParts(
               formatInterval(entry),
               getMachineName(entry.machineId),
@@ -95,15 +95,14 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
   texts: { flex: 1, gap: 2 },
   titleLine: { flexDirection: 'row', gap: spacing.sm },
-  title: { flex: 1, minWidth: 0 },
+  text: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
   refused: { textDecorationLine: 'line-through' },
-  detailLine: {
+  wrappingLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
     columnGap: spacing.md,
     rowGap: 2,
   },
-  details: { flexGrow: 1, flexShrink: 1 },
   mark: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import Button from '@/components/Button';
 import { getWeek, getWeekNumber, type Week } from '@/domain/calendar';
@@ -49,5 +50,8 @@ export default function SubmitWeekButton({ week, entries }: Props) {
     }
   }
 
-  return <Button label={t('time.submit.action')} grow onPress={handleSubmit} />;
+  return <Button label={t('time.submit.action')} style={styles.button} onPress={handleSubmit} />;
 }
+
+// With large text the label wraps, so that the footer stays one row.
+const styles = StyleSheet.create({ button: { flexGrow: 1, flexBasis: 160 } });

@@ -53,7 +53,7 @@ export default function WeekNavigator({ week, onChange }: Props) {
 }
 
 const styles = StyleSheet.create({
-  navigator: { marginHorizontal: -spacing.sm, marginTop: -spacing.xs },
-  row: { flexDirection: 'row', alignItems: 'center' },
+  navigator: { marginTop: -spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -spacing.sm },
   texts: { flex: 1 },
 });
