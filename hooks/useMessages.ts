@@ -55,7 +55,12 @@ export function useMessages(conversation: Conversation) {
   const user = useCurrentUser();
   const items = useUnsentItems(['chat.send']);
   const hasMessages = conversation.lastMessage !== null;
-  const query = useQuery({ ...getMessagesQuery(context, conversation.id), enabled: hasMessages });
+  const query = useQuery({
+    ...getMessagesQuery(context, conversation.id),
+    enabled: hasMessages,
+    // The screen only loads a chat that is not cached. Events and the pull keep it current.
+    staleTime: 'static',
+  });
   const { loaded, history } = useLoadedMessages(conversation.id, query.data);
 
   const messages = useMemo(

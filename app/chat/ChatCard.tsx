@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import Avatar from '@/components/Avatar';
 import Card from '@/components/Card';
@@ -14,7 +14,7 @@ import { getFirstName } from '@/domain/text';
 import { useFormat } from '@/hooks/useFormat';
 import { useOrderFormat } from '@/hooks/useOrderFormat';
 import { useToday } from '@/hooks/useToday';
-import type { LocalMessage } from '@/types/chat';
+import type { Conversation, LocalMessage } from '@/types/chat';
 
 import { STATUS_ICONS } from './statusIcons';
 import UnreadBadge from './UnreadBadge';
@@ -23,6 +23,13 @@ type Props = { entry: ChatListEntry };
 
 const AVATAR_SIZE = 48;
 
+function ChatAvatar({ conversation: { kind, title } }: { conversation: Conversation }) {
+  if (kind === 'direct') return <Avatar name={title} size={AVATAR_SIZE} />;
+  if (kind === 'team')
+    return <IconCircle icon="people-outline" tone="success" size={AVATAR_SIZE} />;
+  return <IconCircle icon="clipboard-outline" size={AVATAR_SIZE} />;
+}
+
 export default function ChatCard({ entry: { conversation, lastMessage, orderNumber } }: Props) {
   const { id, kind, title, unreadCount } = conversation;
   const { t } = useTranslation();
@@ -30,6 +37,8 @@ export default function ChatCard({ entry: { conversation, lastMessage, orderNumb
   const today = useToday();
   const { timeZone, formatDay, formatTime } = useFormat();
   const { formatOrderNumber } = useOrderFormat();
+  // Large text needs the avatar's width.
+  const hasAvatar = useWindowDimensions().fontScale <= COMPACT_MAX_FONT_SCALE;
 
   function formatPreview({ status, senderName, text, photo }: LocalMessage): string {
     const content = [photo && t('chat.photo'), text].filter(Boolean).join(' · ');
@@ -59,6 +68,11 @@ export default function ChatCard({ entry: { conversation, lastMessage, orderNumb
     time,
     status && t(`chat.status.${status}`),
   ];
+  const titleText = (
+    <Text variant="strong" numberOfLines={2}>
+      {title}
+    </Text>
+  );
 
   return (
     <Card
@@ -66,26 +80,17 @@ export default function ChatCard({ entry: { conversation, lastMessage, orderNumb
       onPress={() => navigation.navigate('Conversation', { conversationId: id })}
       style={styles.card}
     >
-      {kind === 'direct' ? (
-        <Avatar name={title} size={AVATAR_SIZE} />
-      ) : (
-        <IconCircle
-          icon={kind === 'team' ? 'people-outline' : 'clipboard-outline'}
-          tone={kind === 'team' ? 'success' : 'primary'}
-          size={AVATAR_SIZE}
-        />
-      )}
+      {hasAvatar && <ChatAvatar conversation={conversation} />}
       <View style={styles.texts}>
         <View style={styles.heading}>
           <View style={styles.fill}>
-            {kindLabel && (
+            {kindLabel ? (
               <Text variant="captionStrong" color={kind === 'team' ? 'success' : 'primary'}>
                 {kindLabel}
               </Text>
+            ) : (
+              titleText
             )}
-            <Text variant="strong" numberOfLines={2}>
-              {title}
-            </Text>
           </View>
           <Text
             variant={isUnread ? 'captionStrong' : 'caption'}
@@ -96,6 +101,7 @@ export default function ChatCard({ entry: { conversation, lastMessage, orderNumb
             {time}
           </Text>
         </View>
+        {kindLabel && titleText}
         <View style={styles.preview}>
           {status && (
             <Icon

@@ -29,6 +29,9 @@ function stubPickedOption(label) {
     .mockImplementation(({ options }, pick) => pick(options.indexOf(label)));
 }
 
+beforeEach(() => {
+  AppState.currentState = 'active';
+});
 afterEach(() => jest.restoreAllMocks());
 
 describe('composer', () => {
@@ -169,7 +172,7 @@ describe('read cursor', () => {
   });
 
   it('does not move while the app is in the background', async () => {
-    jest.replaceProperty(AppState, 'currentState', 'background');
+    AppState.currentState = 'background';
     const phone = await openConversation({ messages: buildMessages(1, 2) });
 
     await act(() => phone.getUser().sync.run());
