@@ -5,5 +5,5 @@ export const LONG_TIMER_MIN = 12 * 60;
 export const DEFAULT_START_TIME = '07:00';
 export const BREAK_PRESETS_MIN = [0, 30, 45];
 export const MAX_RETURN_COMMENT_LENGTH = 1000;
-/** Start and Stop appear in the same position, so the second tap of a double tap is ignored. */
-export const TIMER_COOLDOWN_MS = 600;
+/** Longer than the gap between the two halves of a double tap. */
+export const TAP_COOLDOWN_MS = 600;

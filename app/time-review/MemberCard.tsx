@@ -21,9 +21,15 @@ import MemberHeader from './MemberHeader';
 import ReturnSheet from './ReturnSheet';
 import ReviewButtons from './ReviewButtons';
 
-type Props = { week: Week; member: TeamMemberTime; canReview: boolean };
+type Props = {
+  week: Week;
+  member: TeamMemberTime;
+  canReview: boolean;
+  /** Keeps a double tap from approving whatever moves up into the same position. */
+  runLocked: (action: () => Promise<void>) => Promise<void>;
+};
 
-export default function MemberCard({ week, member, canReview }: Props) {
+export default function MemberCard({ week, member, canReview, runLocked }: Props) {
   const { t } = useTranslation();
   const { timeZone, formatDate, formatDuration } = useFormat();
   const { showToast, showError } = useToast();
@@ -42,9 +48,11 @@ export default function MemberCard({ week, member, canReview }: Props) {
 
   async function handleApprove(approvedEntries: TimeEntry[]): Promise<void> {
     const duration = formatDuration(sumDurations(approvedEntries));
-    await approveEntries(approvedEntries).then(
-      () => showToast(t('time.review.approved', { name, duration })),
-      showError,
+    await runLocked(() =>
+      approveEntries(approvedEntries).then(
+        () => showToast(t('time.review.approved', { name, duration })),
+        showError,
+      ),
     );
   }
 

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { createErrorResponse } from '@/dev/testing/adapters/stubServer';
 import { buildColleague, buildUser } from '@/dev/testing/factories/accounts';
-import { buildInstant, buildTimeEntry } from '@/dev/testing/factories/time';
+import { buildInstant, buildInterval, buildTimeEntry } from '@/dev/testing/factories/time';
 import { fillField, pressButton } from '@/dev/testing/interactions';
 import { renderApp } from '@/dev/testing/renderApp';
 import { createTimePhone } from '@/dev/testing/timePhone';
@@ -52,6 +52,19 @@ test('"Approve all" sends the submitted entries and not the drafts', async () =>
   expect(server.getRequests('POST /team/time/approve')).toMatchObject([
     { body: { entryIds: [submittedEntry.id] } },
   ]);
+});
+
+test('the second tap of a double tap does not approve the next entry', async () => {
+  const nextEntry = buildTimeEntry({ ...buildInterval('13:00', '15:00'), status: 'submitted' });
+  const { server } = await renderReview([submittedEntry, nextEntry]);
+  server.on('POST /team/time/approve', () => [{ ...submittedEntry, status: 'approved' }]);
+  await pressButton(/Tom Schulz.*submitted/);
+  jest.useFakeTimers({ now: Date.now(), advanceTimers: false });
+
+  await pressButton(/^Approve: .*08:00/);
+  await pressButton(/^Approve: .*13:00/);
+
+  expect(server.getRequests('POST /team/time/approve')).toHaveLength(1);
 });
 
 test('returning without a comment is refused beside the field', async () => {

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import WeekNavigator from '@/app/time/week/WeekNavigator';
 import Banner from '@/components/Banner';
@@ -6,8 +7,10 @@ import EmptyState from '@/components/EmptyState';
 import QueryState from '@/components/QueryState';
 import Screen from '@/components/Screen';
 import SectionTitle from '@/components/SectionTitle';
+import { spacing } from '@/constants/theme';
 import { filterByReviewState, REVIEW_STATES } from '@/domain/teamReview';
 import { useIsOnline } from '@/hooks/useSync';
+import { useTapLock } from '@/hooks/useTapLock';
 import { useTeamTime } from '@/hooks/useTeamTime';
 import type { ScreenProps } from '@/types/routes';
 
@@ -18,6 +21,7 @@ export default function TeamTimeScreen({ route, navigation }: ScreenProps<'TeamT
   const { week } = route.params;
   const query = useTeamTime(week);
   const isOnline = useIsOnline();
+  const { runLocked, lockStyle } = useTapLock();
 
   function renderMembers() {
     const members = query.data;
@@ -57,6 +61,7 @@ export default function TeamTimeScreen({ route, navigation }: ScreenProps<'TeamT
             week={week}
             member={member}
             canReview={isOnline}
+            runLocked={runLocked}
           />
         )),
       ];
@@ -74,7 +79,9 @@ export default function TeamTimeScreen({ route, navigation }: ScreenProps<'TeamT
           message={t('time.review.outdated')}
         />
       )}
-      {renderMembers()}
+      <View style={[styles.members, lockStyle]}>{renderMembers()}</View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ members: { flexGrow: 1, gap: spacing.md } });

@@ -65,6 +65,15 @@ describe('the week', () => {
     expect(screen.getByLabelText('Total: 7:00')).toBeOnTheScreen();
   });
 
+  test('moves on when the app stays open until the next Monday', async () => {
+    await renderOfflineWeek();
+
+    jest.setSystemTime(new Date(buildInstant('06:00', '2027-01-18')));
+    await act(() => jest.advanceTimersByTimeAsync(60_000));
+
+    expect(screen.getByRole('heading', { name: 'Week 3' })).toBeOnTheScreen();
+  });
+
   test('that was never loaded says so offline, instead of showing no hours', async () => {
     await renderOfflineWeek();
 

@@ -1,5 +1,6 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Banner from '@/components/Banner';
@@ -45,6 +46,11 @@ export default function TimeScreen({ route, navigation }: BottomTabScreenProps<T
   const week = route.params?.week ?? currentWeek;
   const weekQuery = useWeekQuery(week);
   const nearbyEntries = useTimeEntries(week);
+
+  // Without a parameter the screen follows the calendar, also when the app stays open until Monday.
+  useEffect(() => {
+    if (route.params?.week === currentWeek) navigation.setParams({ week: undefined });
+  }, [route.params?.week, currentWeek, navigation]);
 
   const entries = nearbyEntries.filter(({ start }) => getWeek(start, timeZone) === week);
   const previousEntry = nearbyEntries.findLast(

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { ActionSheetIOS } from 'react-native';
 
-import { TIMER_COOLDOWN_MS } from '@/constants/time';
+import { TAP_COOLDOWN_MS } from '@/constants/time';
 import { buildOrder } from '@/dev/testing/factories/orders';
 import {
   buildInstant,
@@ -63,6 +63,7 @@ test('two taps in one frame start one timer', async () => {
 
 test('the second tap of a double tap on Stop starts no new timer', async () => {
   const phone = await renderOffline({ entries: [buildTimer()] });
+  jest.useFakeTimers({ now: Date.now(), advanceTimers: false });
 
   await pressButton('Stop');
   await pressButton('Start timer: Work');
@@ -140,7 +141,7 @@ test('booked today adds the running timer to the finished entries', async () => 
 test('a tick renders the clock and not the card around it', async () => {
   const renderSpy = jest.spyOn(RunningTimerModule, 'default');
   await renderOffline({ entries: [buildTimer()] });
-  await advanceTime(TIMER_COOLDOWN_MS);
+  await advanceTime(TAP_COOLDOWN_MS);
   const renderCount = renderSpy.mock.calls.length;
 
   await advanceTime(40_000);

@@ -1,20 +1,17 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import CorrectionSheet from './CorrectionSheet';
 import type { TimerControls } from './useTimerControls';
 
 type Props = { controls: TimerControls; children: ReactNode; style?: StyleProp<ViewStyle> };
 
-/**
- * Holds the buttons of `controls`. After an action it swallows taps for a moment, because the
- * second half of a double tap would hit the button that has taken the first one's position.
- */
+/** Holds the buttons of `controls`, guards them against double taps, and opens the correction. */
 export default function TimerControlArea({ controls, children, style }: Props) {
-  const { correction, isReady, finishTimer, cancelCorrection } = controls;
+  const { correction, lockStyle, finishTimer, cancelCorrection } = controls;
 
   return (
-    <View style={[style, !isReady && styles.locked]}>
+    <View style={[style, lockStyle]}>
       {children}
       {correction && (
         <CorrectionSheet
@@ -26,5 +23,3 @@ export default function TimerControlArea({ controls, children, style }: Props) {
     </View>
   );
 }
-
-const styles = StyleSheet.create({ locked: { pointerEvents: 'box-only' } });

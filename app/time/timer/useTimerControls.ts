@@ -1,13 +1,13 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TIMER_COOLDOWN_MS } from '@/constants/time';
 import { getMinutesBetween, truncateToMinute } from '@/domain/calendar';
 import type { OrderLabel } from '@/domain/timeEdits';
 import { getDurationMin, type TimeValues } from '@/domain/timeEntries';
 import { getStopValues, needsCorrection } from '@/domain/timer';
 import { useFormat } from '@/hooks/useFormat';
 import { useServices } from '@/hooks/useServices';
+import { useTapLock } from '@/hooks/useTapLock';
 import { useTimeActions } from '@/hooks/useTimeActions';
 import { useCurrentWeek, useRunningTimer, useTimeEntries } from '@/hooks/useTimeEntries';
 import { useToast } from '@/hooks/useToast';
@@ -34,19 +34,13 @@ export function useTimerControls() {
   const timer = useRunningTimer();
   const entries = useTimeEntries(useCurrentWeek());
   const [correction, setCorrection] = useState<StopRequest | null>(null);
-  const [phase, setPhase] = useState<'ready' | 'writing' | 'cooldown'>('ready');
+  const { runLocked, lockStyle } = useTapLock();
 
-  useEffect(() => {
-    if (phase !== 'cooldown') return;
-    const timeout = setTimeout(() => setPhase('ready'), TIMER_COOLDOWN_MS);
-    return () => clearTimeout(timeout);
-  }, [phase]);
-
-  async function runWrite(write: () => Promise<void>): Promise<void> {
-    setPhase('writing');
-    haptics.playImpact();
-    await write().catch(showError);
-    setPhase('cooldown');
+  function runWrite(write: () => Promise<void>): Promise<void> {
+    return runLocked(() => {
+      haptics.playImpact();
+      return write().catch(showError);
+    });
   }
 
   async function createTimer({ order, ...target }: TimerTarget, startedAt: number): Promise<void> {
@@ -92,7 +86,7 @@ export function useTimerControls() {
   return {
     timer,
     entries,
-    isReady: phase === 'ready',
+    lockStyle,
     correction,
     finishTimer,
     cancelCorrection: () => setCorrection(null),
