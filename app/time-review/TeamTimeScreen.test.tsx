@@ -58,7 +58,7 @@ test('the second tap of a double tap does not approve the next entry', async () 
   const nextEntry = buildTimeEntry({ ...buildInterval('13:00', '15:00'), status: 'submitted' });
   const { server } = await renderReview([submittedEntry, nextEntry]);
   server.on('POST /team/time/approve', () => [{ ...submittedEntry, status: 'approved' }]);
-  await pressButton(/Tom Schulz.*submitted/);
+  await pressButton('Tom Schulz');
   jest.useFakeTimers({ now: Date.now(), advanceTimers: false });
 
   await pressButton(/^Approve: .*08:00/);
