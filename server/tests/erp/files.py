@@ -1,7 +1,6 @@
 """Builders of small office files."""
 
 import csv
-import io
 import json
 import sqlite3
 from contextlib import closing
@@ -9,7 +8,6 @@ from contextlib import closing
 import openpyxl
 import pyogrio
 import shapely
-from PIL import Image
 
 PNG = b"\x89PNG\r\n\x1a\n"
 
@@ -74,12 +72,6 @@ def write_mbtiles(directory, tiles, attribution=None):
         connection.execute("INSERT INTO metadata VALUES ('attribution', ?)", [attribution])
         connection.executemany("INSERT INTO tiles VALUES (?, ?, ?, ?)", tiles)
     return path
-
-
-def build_jpeg():
-    buffer = io.BytesIO()
-    Image.new("RGB", (8, 8)).save(buffer, "JPEG")
-    return buffer.getvalue()
 
 
 def read_exported_csv(path):

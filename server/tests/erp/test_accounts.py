@@ -14,7 +14,7 @@ JONAS = {
 }
 
 
-async def log_in(client, email, password):
+async def send_login(client, email, password):
     return await client.post("/auth/login", json={"email": email, "password": password})
 
 
@@ -29,7 +29,7 @@ async def test_repeated_team_keeps_its_id(erp):
 async def test_created_user_can_sign_in(client, erp):
     [created] = (await erp.put("/users", json=[JONAS | {"password": PASSWORD}])).json()
 
-    response = await log_in(client, "jonas@example.org", PASSWORD)
+    response = await send_login(client, "jonas@example.org", PASSWORD)
 
     assert response.json()["user"]["id"] == created["id"]
 

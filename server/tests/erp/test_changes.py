@@ -3,8 +3,8 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import update
 
-from tests.erp.files import build_jpeg
 from tests.factories import create_lead, create_order, create_user, sign_in
+from tests.images import build_image
 from waldtakt.orders.models import Order
 from waldtakt.transactions import begin_transaction
 
@@ -36,7 +36,7 @@ async def add_progress(client, order, **fields):
 
 async def upload_photo(client):
     response = await client.post(
-        "/media", data={"id": str(uuid4())}, files={"file": ("a.jpg", build_jpeg(), "image/jpeg")}
+        "/media", data={"id": str(uuid4())}, files={"file": ("a.jpg", build_image(), "image/jpeg")}
     )
     return response.raise_for_status().json()["url"]
 

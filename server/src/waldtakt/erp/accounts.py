@@ -18,18 +18,21 @@ from waldtakt.erp.upserts import (
     find_record_problems,
     get_sent_fields,
     lock_existing,
+    lock_upserts,
     raise_problems,
 )
 from waldtakt.errors import ApiError, ErrorCode
 from waldtakt.realtime import announce_change
 
 REQUIRED_USER_FIELDS = ("email", "display_name", "role", "team_name")
+# Sign-ins and uploads share the default thread pool, which has at least five threads.
+MAX_CONCURRENT_HASHES = 4
 
 
 async def upsert_teams(
     session: AsyncSession, records: Sequence[ErpTeamUpsert]
 ) -> UpsertResult[Team]:
-    teams = await lock_existing(session, select(Team), Team.name, (each.name for each in records))
+    teams = await lock_existing(session, Team, Team.name, (each.name for each in records))
     raise_problems(find_record_problems(records, "name", teams))
     result = UpsertResult[Team]()
     for record in records:
@@ -45,7 +48,7 @@ async def upsert_machines(
     session: AsyncSession, records: Sequence[ErpMachineUpsert]
 ) -> UpsertResult[Machine]:
     names = (record.name for record in records)
-    machines = await lock_existing(session, select(Machine), Machine.name, names)
+    machines = await lock_existing(session, Machine, Machine.name, names)
     raise_problems(find_record_problems(records, "name", machines, ["kind"]))
     result = UpsertResult[Machine]()
     for record in records:
@@ -64,18 +67,22 @@ async def upsert_users(
     session: AsyncSession, records: Sequence[ErpUserUpsert]
 ) -> UpsertResult[User]:
     """Create and update users, and create the teams that they name."""
-    numbers = (record.personnel_number for record in records)
-    users = await lock_existing(session, select(User), User.personnel_number, numbers)
+    await lock_upserts(session)
+    numbers = [record.personnel_number for record in records]
+    query = select(User.personnel_number).where(match_any(User.personnel_number, numbers))
+    stored_numbers = set(await session.scalars(query))
     raise_problems(
-        find_record_problems(records, "personnel_number", users, REQUIRED_USER_FIELDS),
+        find_record_problems(records, "personnel_number", stored_numbers, REQUIRED_USER_FIELDS),
         _find_email_problems(records, await _read_email_owners(session, records)),
     )
+    # Hashing can take minutes, and a locked user could book no time meanwhile.
+    password_hashes = await _hash_passwords(
+        [record for record in records if record.personnel_number not in stored_numbers]
+    )
+    users = await lock_existing(session, User, User.personnel_number, numbers)
     team_names = {record.team_name for record in records if record.team_name}
     teams = await upsert_teams(session, [ErpTeamUpsert(name=name) for name in team_names])
     team_ids = {team.name: team.id for team in teams.models}
-    password_hashes = await _hash_passwords(
-        [record for record in records if record.personnel_number not in users]
-    )
 
     result = UpsertResult[User]()
     for record in records:
@@ -98,8 +105,14 @@ async def upsert_users(
 
 
 async def _hash_passwords(records: Sequence[ErpUserUpsert]) -> dict[str, str]:
+    semaphore = asyncio.Semaphore(MAX_CONCURRENT_HASHES)
+
+    async def hash_with_semaphore(password: str) -> str:
+        async with semaphore:
+            return await hash_password(password)
+
     passwords = {each.personnel_number: each.password for each in records if each.password}
-    hashes = await asyncio.gather(*map(hash_password, passwords.values()))
+    hashes = await asyncio.gather(*map(hash_with_semaphore, passwords.values()))
     return dict(zip(passwords, hashes, strict=True))
 
 

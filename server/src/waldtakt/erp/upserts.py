@@ -5,7 +5,7 @@ from dataclasses import dataclass, field
 from typing import Any, Generic, TypeVar
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import Select, func, select
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -64,14 +64,20 @@ async def lock_upserts(session: AsyncSession) -> None:
 
 async def lock_existing(
     session: AsyncSession,
-    query: Select[ModelT],
+    model: type[ModelT],
     key_column: InstrumentedAttribute[str],
     keys: Iterable[str],
 ) -> dict[str, ModelT]:
     """Return the rows that have one of `keys`, locked until the transaction ends."""
     await lock_upserts(session)
-    query = query.where(match_any(key_column, keys)).with_for_update(key_share=True)
-    return {getattr(model, key_column.key): model for model in await session.scalars(query)}
+    rows = await session.scalars(
+        select(model)
+        .where(match_any(key_column, keys))
+        # A review locks users in the same order, which rules out a deadlock with it.
+        .order_by(*model.__mapper__.primary_key)
+        .with_for_update(key_share=True)
+    )
+    return {getattr(row, key_column.key): row for row in rows}
 
 
 def get_sent_fields(record: Schema, *, exclude: Collection[str] = ()) -> dict[str, Any]:

@@ -10,8 +10,8 @@ from pathlib import Path
 
 from waldtakt.erp.importers.problems import build_file_error
 from waldtakt.maps.schemas import TileFormat
+from waldtakt.maps.tile_math import MAX_ZOOM
 
-MAX_ZOOM = 22
 SIGNATURES: dict[TileFormat, bytes] = {"png": b"\x89PNG", "jpg": b"\xff\xd8\xff", "webp": b"RIFF"}
 HTML_TAG = re.compile(r"<[^>]*>")
 

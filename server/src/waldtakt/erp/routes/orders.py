@@ -18,12 +18,11 @@ from waldtakt.orders.models import Order
 from waldtakt.progress.models import ProgressEntry
 from waldtakt.progress.service import get_photo_path
 from waldtakt.schemas import EmptyResponse
-from waldtakt.storage import describe_download
+from waldtakt.storage import MULTIPART_OVERHEAD_BYTES, describe_download
 from waldtakt.transactions import RequestSession
 
 DEFAULT_PAGE_SIZE = 500
 MAX_PAGE_SIZE = 1_000
-MULTIPART_OVERHEAD_BYTES = 64 * 1024
 
 PageSize = Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)]
 
