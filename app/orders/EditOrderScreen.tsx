@@ -14,10 +14,17 @@ export default function EditOrderScreen({ navigation, route }: ScreenProps<'Edit
   const { t } = useTranslation();
   const { order, query } = useOrder(route.params.orderId);
   const { editOrder } = useOrderActions();
-  // Comparing with the order as it was opened keeps what the office changes meanwhile.
   const [initialOrder] = useState(order);
 
   if (!order || !initialOrder) return <OrderUnavailable query={query} />;
+
+  const handleSave = (fields: OrderFields) => {
+    const changes = getChangedFields<OrderFields>(initialOrder, fields);
+    const concurrentChanges = getChangedFields(initialOrder, order);
+    // If someone changed the same field while the form was open, the old rev lets their value win.
+    const hasConflict = Object.keys(changes).some((name) => name in concurrentChanges);
+    return editOrder(hasConflict ? initialOrder : order, changes);
+  };
 
   return (
     <OrderForm
@@ -25,7 +32,7 @@ export default function EditOrderScreen({ navigation, route }: ScreenProps<'Edit
       draftKey={`order:${order.id}`}
       createdBy={order.createdBy}
       initialFields={initialOrder}
-      onSave={(fields) => editOrder(order, getChangedFields<OrderFields>(initialOrder, fields))}
+      onSave={handleSave}
       onSaved={() => navigation.goBack()}
     />
   );

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import OrderChatButton from '@/app/chat/OrderChatButton';
 import TimerButton from '@/app/time/TimerButton';
 import Button from '@/components/Button';
 import IconButton from '@/components/IconButton';
+import { COMPACT_MAX_FONT_SCALE, spacing } from '@/constants/theme';
 import type { Order } from '@/types/models';
 
 type Props = { order: Order };
@@ -17,8 +18,11 @@ export default function OrderActions({ order }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { width, fontScale } = useWindowDimensions();
-  // A done order has no timer button, which leaves room for the label.
-  const hasRoomForLabel = width / fontScale >= MIN_WIDTH_WITH_LABEL || order.status === 'done';
+  // With large text the bar has two lines, and a done order has no timer button.
+  const hasRoomForLabel =
+    width / fontScale >= MIN_WIDTH_WITH_LABEL ||
+    fontScale >= COMPACT_MAX_FONT_SCALE ||
+    order.status === 'done';
 
   function handleAddProgress() {
     navigation.navigate('AddProgress', { orderId: order.id, orderTitle: order.title });
@@ -27,24 +31,31 @@ export default function OrderActions({ order }: Props) {
   return (
     <>
       <TimerButton order={order} />
-      {hasRoomForLabel ? (
-        <Button
-          grow
-          variant="secondary"
-          label={`+ ${t('orders.tabs.progress')}`}
-          aria-label={t('progress.add')}
-          onPress={handleAddProgress}
-        />
-      ) : (
-        <IconButton
-          large
-          variant="secondary"
-          icon="add"
-          label={t('progress.add')}
-          onPress={handleAddProgress}
-        />
-      )}
-      <OrderChatButton orderId={order.id} />
+      <View style={[styles.secondaryActions, hasRoomForLabel && styles.grow]}>
+        {hasRoomForLabel ? (
+          <Button
+            grow
+            variant="secondary"
+            label={`+ ${t('orders.tabs.progress')}`}
+            aria-label={t('progress.add')}
+            onPress={handleAddProgress}
+          />
+        ) : (
+          <IconButton
+            large
+            variant="secondary"
+            icon="add"
+            label={t('progress.add')}
+            onPress={handleAddProgress}
+          />
+        )}
+        <OrderChatButton orderId={order.id} />
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  secondaryActions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  grow: { flexGrow: 1 },
+});

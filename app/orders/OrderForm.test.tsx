@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createErrorResponse } from '@/dev/testing/adapters/stubServer';
 import { buildUser } from '@/dev/testing/factories/accounts';
@@ -6,6 +6,7 @@ import { buildOrder, buildOrderFields } from '@/dev/testing/factories/orders';
 import { fillField, pressButton } from '@/dev/testing/interactions';
 import { createTestPhone } from '@/dev/testing/phone';
 import { getOutboxItems, renderOrderDetail, renderOrderList } from '@/dev/testing/renderOrder';
+import { cacheOrder } from '@/services/queries/orderList';
 
 function createLeadPhone(orders = []) {
   return createTestPhone({ user: buildUser({ role: 'lead' }), orders });
@@ -65,6 +66,21 @@ test('an edit queues only the changed fields', async () => {
 
   const [{ payload }] = getOutboxItems(phone);
   expect([payload.rev, payload.changes]).toEqual(['4', { plannedVolumeM3: 420.5 }]);
+});
+
+test.each([
+  ['client', '1'],
+  ['title', '2'],
+])('after the office changed the %s meanwhile, a client edit has rev %s', async (name, rev) => {
+  const phone = createLeadPhone([buildOrder()]);
+  await openEditOrder(phone);
+  await fillField('Client', 'Town of Marburg');
+  await act(() => cacheOrder(phone.getUser(), buildOrder({ [name]: 'By the office', rev: '2' })));
+  await screen.findAllByText('By the office', { includeHiddenElements: true });
+
+  await pressButton('Save order');
+
+  expect(getOutboxItems(phone)[0].payload.rev).toBe(rev);
 });
 
 test('saving an unchanged order queues nothing', async () => {

@@ -61,8 +61,9 @@ export default {
   decreaseProgress: '5 % weniger',
   increaseProgress: '5 % mehr',
 
-  conflictTitle: 'Deine Änderung wurde nicht übernommen',
-  conflictMessage: 'Jemand anderes hat den Auftrag vorher geändert. Nicht übernommen: {{changes}}',
+  conflictTitle: 'Nicht übernommen',
+  conflictMessage:
+    'Jemand anderes hat den Auftrag vorher geändert. Deine Änderung war: {{changes}}',
   dismissNotice: 'Hinweis schließen',
   sendFailed: 'Eine Änderung wurde nicht gesendet',
   orderChange: 'Auftragsänderung · {{title}}',

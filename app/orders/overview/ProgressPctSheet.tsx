@@ -9,6 +9,7 @@ import IconButton from '@/components/IconButton';
 import ProgressBar from '@/components/ProgressBar';
 import Sheet from '@/components/Sheet';
 import Text from '@/components/Text';
+import { spacing } from '@/constants/theme';
 import { useOrderActions } from '@/hooks/useOrderActions';
 import { useToast } from '@/hooks/useToast';
 import type { Order } from '@/types/models';
@@ -57,7 +58,7 @@ export default function ProgressPctSheet({ order, onClose }: Props) {
         />
       </View>
       <ProgressBar percent={percent} label={t('orders.tabs.progress')} />
-      <ButtonRow role="radiogroup">
+      <ButtonRow role="radiogroup" style={styles.presets}>
         {PRESETS.map((preset) => (
           <Chip
             grow
@@ -74,5 +75,6 @@ export default function ProgressPctSheet({ order, onClose }: Props) {
 }
 
 const styles = StyleSheet.create({
+  presets: { columnGap: spacing.xs },
   stepper: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

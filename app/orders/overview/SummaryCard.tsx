@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import LocationLabel from '@/app/orders/LocationLabel';
 import SplitRow from '@/app/orders/SplitRow';
@@ -12,7 +12,7 @@ import Divider from '@/components/Divider';
 import IconButton from '@/components/IconButton';
 import ProgressBar from '@/components/ProgressBar';
 import Text from '@/components/Text';
-import { COMPACT_MAX_FONT_SCALE, spacing, touchTarget } from '@/constants/theme';
+import { spacing, touchTarget } from '@/constants/theme';
 import { getProgressMeasure } from '@/domain/progressPct';
 import { useOrderFormat } from '@/hooks/useOrderFormat';
 import type { LocalOrder } from '@/types/orders';
@@ -22,24 +22,33 @@ import ProgressPctSheet from './ProgressPctSheet';
 
 type Props = { order: LocalOrder; onEdit?: () => void };
 
+// A smaller title keeps German compounds such as Fichtendurchforstung on one line.
+const MIN_WIDTH_FOR_LARGE_TITLE = 360;
+const MAX_TITLE_FONT_SCALE = 1.6;
+
 export default function SummaryCard({ order, onEdit }: Props) {
   const { t } = useTranslation();
   const { formatQuantity } = useOrderFormat();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_LARGE_TITLE;
   const measure = getProgressMeasure(order);
   const percentText = t('orders.percent', { percent: order.progressPct });
 
   return (
     <Card style={styles.card}>
-      <View style={styles.titleRow}>
-        <Text
-          role="heading"
-          variant="title"
-          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-          style={styles.title}
-        >
-          {order.title}
-        </Text>
+      <Text
+        role="heading"
+        variant={isNarrow ? 'heading' : 'title'}
+        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+      >
+        {order.title}
+      </Text>
+      <View style={styles.locationRow}>
+        <SplitRow style={styles.location}>
+          <LocationLabel locationName={order.locationName} />
+          <SyncStatePill syncState={order.syncState} />
+        </SplitRow>
         {onEdit && (
           <IconButton
             icon="create-outline"
@@ -49,10 +58,6 @@ export default function SummaryCard({ order, onEdit }: Props) {
           />
         )}
       </View>
-      <SplitRow>
-        <LocationLabel locationName={order.locationName} />
-        <SyncStatePill syncState={order.syncState} />
-      </SplitRow>
       <SplitRow style={styles.statusRow}>
         <View>
           <StatusPill status={order.status} />
@@ -94,9 +99,9 @@ export default function SummaryCard({ order, onEdit }: Props) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs },
-  titleRow: { flexDirection: 'row' },
-  title: { flex: 1 },
-  editButton: { marginVertical: -9, marginRight: -spacing.md },
+  locationRow: { flexDirection: 'row', alignItems: 'center' },
+  location: { flex: 1 },
+  editButton: { marginTop: -spacing.sm, marginBottom: -spacing.xs, marginRight: -spacing.md },
   statusRow: { minHeight: touchTarget.minimum },
   progressRow: { paddingVertical: spacing.xs },
   quantities: {
