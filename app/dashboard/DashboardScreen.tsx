@@ -8,7 +8,7 @@ import ReturnedEntriesBanner from '@/app/time/ReturnedEntriesBanner';
 import TimerCard from '@/app/time/TimerCard';
 import OtherUsersItemsBanner from '@/components/OtherUsersItemsBanner';
 import Screen from '@/components/Screen';
-import { COMPACT_MAX_FONT_SCALE, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useRefresh } from '@/hooks/useSync';
 
@@ -16,11 +16,15 @@ import Greeting from './Greeting';
 import OutboxBanners from './OutboxBanners';
 import TodayOrders from './TodayOrders';
 
+/** The screen width that two tiles need side by side at the default font size. */
+const MIN_TILE_COLUMNS_WIDTH = 320;
+
 export default function DashboardScreen() {
   const { t } = useTranslation();
   const { refresh } = useRefresh();
   const { role } = useCurrentUser();
-  const hasTileColumns = useWindowDimensions().fontScale <= COMPACT_MAX_FONT_SCALE;
+  const { width, fontScale } = useWindowDimensions();
+  const hasTileColumns = width >= MIN_TILE_COLUMNS_WIDTH * fontScale;
 
   return (
     <Screen title={t('common.tabs.dashboard')} onRefresh={refresh}>
@@ -29,8 +33,8 @@ export default function DashboardScreen() {
       <ReturnedEntriesBanner />
       <TimerCard />
       <View style={[styles.tiles, hasTileColumns && styles.tileColumns]}>
-        <BookedTodayTile style={styles.tile} />
-        <UnreadTile style={styles.tile} />
+        <BookedTodayTile style={styles.bookedTile} />
+        <UnreadTile style={styles.unreadTile} />
       </View>
       {role === 'lead' && <TeamTimeLink />}
       <TodayOrders />
@@ -42,5 +46,6 @@ export default function DashboardScreen() {
 const styles = StyleSheet.create({
   tiles: { gap: spacing.md },
   tileColumns: { flexDirection: 'row' },
-  tile: { flexGrow: 1, flexShrink: 1 },
+  bookedTile: { flexGrow: 1, flexShrink: 1 },
+  unreadTile: { flexGrow: 1 },
 });
