@@ -70,6 +70,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // A Jest test may need to load a module after its mocks or in the middle of a case.
+    files: ['**/*.test.{ts,tsx}'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
     // Playwright fixtures call a parameter named `use` and destructure their first parameter.
     files: ['e2e/**/*.ts'],
     rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' },

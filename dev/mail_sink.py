@@ -4,6 +4,7 @@ import argparse
 import asyncio
 import json
 import time
+from contextlib import suppress
 from email import message_from_bytes, policy
 from pathlib import Path
 
@@ -44,4 +45,5 @@ if __name__ == "__main__":
     parser.add_argument("port", type=int)
     parser.add_argument("output_directory", type=Path)
     arguments = parser.parse_args()
-    asyncio.run(serve_smtp(arguments.port, arguments.output_directory))
+    with suppress(KeyboardInterrupt):
+        asyncio.run(serve_smtp(arguments.port, arguments.output_directory))

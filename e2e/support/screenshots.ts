@@ -14,7 +14,7 @@ import { emulateFontScale } from './fontScale';
 import { expect, test as phoneTest } from './index';
 import { getSceneTime } from './screenshotSetup';
 
-export { DEMO_USERS, expect, getSceneTime };
+export { DEMO_USERS, expect };
 export { DEMO_ORDERS, DEMO_POSITION } from '@/dev/demo/orders';
 
 export type ScreenshotOptions = { language: 'de' | 'en'; fontScale: number };

@@ -58,7 +58,8 @@ export function startProcess(name: string, command: Command, writeLog: LogWriter
   for (const input of [child.stdout, child.stderr]) {
     createInterface({ input }).on('line', (line) => writeLog(name, line));
   }
-  const exited = once(child, 'exit');
+  // A command that cannot start counts as one that exited.
+  const exited = once(child, 'exit').catch((error: Error) => writeLog(name, error.message));
 
   async function stop(): Promise<void> {
     child.kill();
