@@ -69,7 +69,7 @@ export default function ChatCard({ entry: { conversation, lastMessage, orderNumb
     status && t(`chat.status.${status}`),
   ];
   const titleText = (
-    <Text variant="strong" numberOfLines={2}>
+    <Text variant="strong" numberOfLines={2} maxFontSizeMultiplier={1.8}>
       {title}
     </Text>
   );

@@ -7,6 +7,7 @@ import IconCircle from '@/components/IconCircle';
 import Text from '@/components/Text';
 import { spacing } from '@/constants/theme';
 import { useUnreadCount } from '@/hooks/useConversations';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 
 type Props = { style?: StyleProp<ViewStyle> };
 
@@ -14,6 +15,7 @@ export default function UnreadTile({ style }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const count = useUnreadCount();
+  const isNarrow = useIsNarrow();
 
   return (
     <Card
@@ -21,7 +23,7 @@ export default function UnreadTile({ style }: Props) {
       onPress={() => navigation.navigate('Tabs', { screen: 'Chats' })}
       style={[styles.tile, style]}
     >
-      <IconCircle icon={count > 0 ? 'chatbubbles' : 'chatbubbles-outline'} />
+      {!isNarrow && <IconCircle icon={count > 0 ? 'chatbubbles' : 'chatbubbles-outline'} />}
       <View>
         <Text variant="title" tabular>
           {count}

@@ -10,6 +10,7 @@ const THINNING = DEMO_ORDERS.thinning;
 
 test('chats of a worker', async ({ phone, t, capture, erp }) => {
   await phone.signIn(DEMO_USERS.jonas);
+  await capture('chat-unread-tile');
   await phone.openTab(/Chats/);
   await capture('chat-list');
   await openChat(phone, DEMO_TEAM_NAME);

@@ -45,7 +45,14 @@ export default function MessageBubble({ message, conversation, isFirstOfSender }
   );
   const detailRow = (
     <View style={styles.details}>
-      <Text variant="caption" color={detailColor} align="right" tabular style={styles.detailText}>
+      <Text
+        variant="caption"
+        color={detailColor}
+        align="right"
+        tabular
+        maxFontSizeMultiplier={1.5}
+        style={styles.detailText}
+      >
         {details}
       </Text>
       {status && <Icon name={STATUS_ICONS[status]} size={16} color={detailColor} />}

@@ -39,7 +39,7 @@ export default function MessageFailure({ item: { id, state, errorCode } }: Props
           {getCodeMessage(errorCode)}
         </Text>
       )}
-      <ButtonRow>
+      <ButtonRow style={styles.buttons}>
         {state === 'refused' && (
           <IconButton
             variant="secondary"
@@ -68,4 +68,5 @@ const styles = StyleSheet.create({
     maxWidth: '86%',
     paddingTop: spacing.xs,
   },
+  buttons: { justifyContent: 'flex-end', maxWidth: '100%' },
 });
