@@ -24,7 +24,7 @@ type Props = { order: LocalOrder; onEdit?: () => void };
 
 // A smaller title keeps German compounds such as Fichtendurchforstung on one line.
 const MIN_WIDTH_FOR_LARGE_TITLE = 360;
-const MAX_TITLE_FONT_SCALE = 1.6;
+const MAX_TITLE_FONT_SCALE = 1.5;
 
 export default function SummaryCard({ order, onEdit }: Props) {
   const { t } = useTranslation();
