@@ -1,7 +1,7 @@
 import type { Conversation, Message, ReadCursor } from '@/types/chat';
 import type { Order } from '@/types/models';
 
-export function getLastSequenceNumber({ lastMessage }: Conversation): number {
+function getLastSequenceNumber({ lastMessage }: Conversation): number {
   return lastMessage?.sequenceNumber ?? 0;
 }
 
