@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { requestLogin, requestLogout } from '@/services/api/auth';
 import type { SessionEndReason } from '@/services/api/client';
 import { createMutex } from '@/services/concurrency';
-import type { Adapters } from '@/types/adapters';
+import type { SessionAdapters } from '@/types/adapters/core';
 
 import {
   clearSession,
@@ -31,7 +31,7 @@ export interface Session {
   signOut(): Promise<void>;
 }
 
-export function createSession(adapters: Adapters, onUploadError: () => void): Session {
+export function createSession(adapters: SessionAdapters, onUploadError: () => void): Session {
   const store = createStore<SessionState>(() => ({
     isRestored: false,
     user: null,

@@ -10,9 +10,10 @@ import { openOutbox } from '@/services/outbox/outbox';
 import { getCurrentUserQuery } from '@/services/queries/accounts';
 import { subscribeToChatEvents } from '@/services/realtime/chatEvents';
 import { createRealtime } from '@/services/realtime/realtime';
+import { subscribeToTeamTimeEvents } from '@/services/realtime/teamTimeEvents';
 import { getUserDirectories } from '@/services/storage';
 import { createSync, type Sync } from '@/services/sync/sync';
-import type { Adapters } from '@/types/adapters';
+import type { SessionAdapters } from '@/types/adapters/core';
 import type { Schemas } from '@/types/models';
 
 import type { StoredSession } from './storedSession';
@@ -33,7 +34,7 @@ interface Listeners {
 }
 
 /** Syncs at the start, on each reconnect, on return to the foreground and when the server asks. */
-function startSyncTriggers(adapters: Adapters, context: UserContext, sync: Sync): () => void {
+function startSyncTriggers(adapters: SessionAdapters, context: UserContext, sync: Sync): () => void {
   const { realtime, connectivity } = context;
 
   function resumeSync(): void {
@@ -42,6 +43,7 @@ function startSyncTriggers(adapters: Adapters, context: UserContext, sync: Sync)
     void sync.run();
   }
 
+  subscribeToTeamTimeEvents(context);
   realtime.subscribe('connect', sync.run);
   realtime.subscribe('sync:changed', sync.run);
   subscribeToChatEvents(context, sync.run);
@@ -62,7 +64,7 @@ function startSyncTriggers(adapters: Adapters, context: UserContext, sync: Sync)
 
 /** Loads the user's stored data, without waiting for any request, and starts syncing. */
 export async function openUserServices(
-  adapters: Adapters,
+  adapters: SessionAdapters,
   { user, ...initialTokens }: StoredSession,
   listeners: Listeners,
 ): Promise<UserServices> {

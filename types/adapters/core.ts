@@ -107,3 +107,6 @@ export interface CoreAdapters {
   http: AxiosInstance;
   realtimeTransport: RealtimeTransport;
 }
+
+/** The adapters that a session and its sync use. None of them draws anything. */
+export type SessionAdapters = Omit<CoreAdapters, 'haptics' | 'linking' | 'clipboard'>;
