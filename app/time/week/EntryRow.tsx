@@ -21,6 +21,9 @@ type Props = {
 
 type Mark = { icon: IconName; color: ColorName };
 
+/** Beyond this, a long German compound no longer fits on one line. */
+const TITLE_MAX_FONT_SCALE = 1.75;
+
 const STATUS_MARKS: Record<TimeEntry['status'], Mark> = {
   draft: { icon: 'create-outline', color: 'textSecondary' },
   submitted: { icon: 'lock-closed-outline', color: 'primary' },
@@ -43,7 +46,7 @@ export default function EntryRow({ entry, onPress }: Props) {
       )}
       <View style={styles.texts}>
         <View style={isNarrow ? styles.wrappingLine : styles.titleLine}>
-          <Text variant="strong" style={styles.text}>
+          <Text variant="strong" maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE} style={styles.text}>
             {entry.orderTitle}
           </Text>
           <Text variant="strong" tabular style={isRefused && styles.refused}>
