@@ -61,7 +61,7 @@ def build_account_requests(scenario):
         ),
         "POST /auth/refresh": SampleRequest(body=refresh_token),
         "POST /auth/logout": SampleRequest(body=refresh_token),
-        "POST /auth/reset": SampleRequest(body={"email": f"{uuid4()}@example.org"}),
+        "POST /auth/reset": SampleRequest(body={"email": scenario.lead.email}),
         "GET /auth/reset/{token}": SampleRequest(link),
         "POST /auth/reset/{token}": SampleRequest(
             link, form={"newPassword": NEW_PASSWORD, "repeatedPassword": NEW_PASSWORD}
