@@ -53,6 +53,12 @@ async def test_response_carries_the_api_header(client, path):
     assert (await client.get(path)).headers["Waldtakt-Api"] == "1"
 
 
+async def test_json_response_may_not_be_cached(client):
+    response = await client.get("/me", headers=await sign_in(await create_user()))
+
+    assert response.headers["Cache-Control"] == "no-store"
+
+
 async def test_large_json_is_compressed(client):
     user = await create_user()
     await create_order(user, description="Rückegasse " * 1000)

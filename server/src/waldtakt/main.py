@@ -26,7 +26,7 @@ from waldtakt.errors import ErrorResponse
 from waldtakt.log_redaction import install_log_redaction
 from waldtakt.maps import routes as map_routes
 from waldtakt.media import routes as media_routes
-from waldtakt.middleware import API_HEADER, ApiHeaderMiddleware, JsonErrorMiddleware
+from waldtakt.middleware import API_HEADER, DefaultHeadersMiddleware, JsonErrorMiddleware
 from waldtakt.orders import routes as order_routes
 from waldtakt.progress import routes as progress_routes
 from waldtakt.realtime import get_socket_server
@@ -100,7 +100,7 @@ def create_app() -> ASGIApp:
     chat_events.register_events(socket_server)
     # CORS wraps the whole API, so that a browser can also read the 413 and 500 responses.
     http_app = CORSMiddleware(
-        ApiHeaderMiddleware(JsonErrorMiddleware(create_api())),
+        DefaultHeadersMiddleware(JsonErrorMiddleware(create_api())),
         allow_origins=get_settings().cors_origins,
         allow_methods=["*"],
         allow_headers=["*"],

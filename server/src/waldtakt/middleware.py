@@ -1,4 +1,4 @@
-from starlette.datastructures import Headers
+from starlette.datastructures import Headers, MutableHeaders
 from starlette.responses import Response
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
@@ -15,19 +15,23 @@ ERROR_BY_STATUS = {
 }
 
 
-class ApiHeaderMiddleware:
-    """Marks every response, so that the app can tell it from that of a captive portal."""
+class DefaultHeadersMiddleware:
+    """Adds the headers that every response carries."""
 
     def __init__(self, app: ASGIApp) -> None:
         self.app = app
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        async def send_with_header(message: Message) -> None:
+        async def send_with_headers(message: Message) -> None:
             if message["type"] == "http.response.start":
-                message["headers"] = [*message["headers"], (API_HEADER.lower().encode(), b"1")]
+                headers = MutableHeaders(scope=message)
+                # By this header the app tells the server from a captive portal.
+                headers[API_HEADER] = "1"
+                # A phone's HTTP cache would keep the data after sign-out.
+                headers.setdefault("Cache-Control", "no-store")
             await send(message)
 
-        await self.app(scope, receive, send_with_header)
+        await self.app(scope, receive, send_with_headers)
 
 
 class JsonErrorMiddleware:
