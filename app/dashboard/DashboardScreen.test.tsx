@@ -78,6 +78,22 @@ it('shows the cached orders after 72 hours offline', async () => {
   expect(screen.getByText('Stand 0')).toBeOnTheScreen();
 });
 
+it('renders without a request with 2,000 cached orders', async () => {
+  const doneOrders = Array.from({ length: 1800 }, (_, index) =>
+    buildOrder({ id: `done-${index}`, status: 'done' }),
+  );
+  const phone = createTestPhone({ orders: [...buildDueOrders(200), ...doneOrders] });
+  await phone.signIn();
+  await phone.restart();
+  await phone.getUser().sync.run();
+  phone.server.requests.length = 0;
+
+  await renderApp(phone);
+
+  expect(screen.getByRole('button', { name: '195 more orders today' })).toBeOnTheScreen();
+  expect(phone.server.requests).toEqual([]);
+});
+
 it('offers Retry when the orders have never loaded', async () => {
   const phone = createTestPhone();
   phone.server.on('GET /orders', () => createErrorResponse(503, 'service_unavailable'));
