@@ -7,6 +7,9 @@ const VARIANTS: Record<string, { name: string; identifier: string }> = {
   production: { name: 'Waldtakt', identifier: 'de.waldtakt.app' },
 };
 
+// Both stores refuse an upload whose build number is not higher than the previous one.
+const BUILD_NUMBER = 1;
+
 const BRAND_COLOR = '#1b5280';
 
 const PERMISSION_TEXTS = {
@@ -60,6 +63,7 @@ export default function createConfig(): ExpoConfig {
     extra: { hasGoogleMapsKey: Boolean(googleMapsApiKey) },
     ios: {
       bundleIdentifier: variant.identifier,
+      buildNumber: String(BUILD_NUMBER),
       config: { usesNonExemptEncryption: false },
       infoPlist: {
         CFBundleAllowMixedLocalizations: true,
@@ -71,6 +75,7 @@ export default function createConfig(): ExpoConfig {
     },
     android: {
       package: variant.identifier,
+      versionCode: BUILD_NUMBER,
       adaptiveIcon: {
         foregroundImage: './assets/adaptive-icon.png',
         monochromeImage: './assets/adaptive-icon.png',
@@ -83,6 +88,9 @@ export default function createConfig(): ExpoConfig {
         'android.permission.READ_EXTERNAL_STORAGE',
         'android.permission.WRITE_EXTERNAL_STORAGE',
         'android.permission.SYSTEM_ALERT_WINDOW',
+        // expo-secure-store merges these in through androidx.biometric.
+        'android.permission.USE_BIOMETRIC',
+        'android.permission.USE_FINGERPRINT',
       ],
     },
     plugins: [

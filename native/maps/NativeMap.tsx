@@ -1,20 +1,17 @@
-import { Fragment, useEffect, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import MapView, { Circle, Marker, Polygon, type LatLng, type Region } from 'react-native-maps';
+import MapView, { type Region } from 'react-native-maps';
 
-import MapMarker, { listMarkers } from '@/app/maps/MapMarker';
-import { BOUNDARY_STROKE_WIDTH, MAP_COLORS, MAX_ZOOM } from '@/constants/maps';
+import { MAX_ZOOM } from '@/constants/maps';
 import { fitCamera, getViewportBounds } from '@/domain/mapProjection';
+import { useIsForeground } from '@/native/core/useIsForeground';
 import type { MapViewProps } from '@/types/adapters/maps';
-import type { Coordinates, MapCamera, Size } from '@/types/geometry';
+import type { MapCamera, Size } from '@/types/geometry';
 
-import { OverviewTileLayer, SavedTileLayer } from './NativeTiles';
+import NativeFeatures, { toLatLng } from './NativeFeatures';
+import { OverviewTileLayer } from './NativeTiles';
 
 const CAMERA_ANIMATION_MS = 200;
-
-function toLatLng({ lat, lng }: Coordinates): LatLng {
-  return { latitude: lat, longitude: lng };
-}
 
 // Apple Maps has no zoom level, so both platforms are driven by regions.
 function toRegion(camera: MapCamera, size: Size): Region {
@@ -28,7 +25,8 @@ function toCamera({ latitude, longitude, longitudeDelta }: Region, size: Size): 
 }
 
 export default function NativeMap(props: MapViewProps) {
-  const { camera, size, savedTiles, boundaryParts, fix, onCameraChange, onPress } = props;
+  const { camera, size, onCameraChange, onPress } = props;
+  const isForeground = useIsForeground();
   const mapRef = useRef<MapView>(null);
   const shownCameraRef = useRef(camera);
 
@@ -59,39 +57,13 @@ export default function NativeMap(props: MapViewProps) {
       }
       style={StyleSheet.absoluteFill}
     >
-      <OverviewTileLayer />
-      {/* A tile layer rereads its files only when remounted, and iOS stacks overlays by mount order. */}
-      <Fragment key={`${savedTiles?.directory}:${savedTiles?.revision}`}>
-        {savedTiles && <SavedTileLayer directory={savedTiles.directory} />}
-        {boundaryParts?.map(({ outline, holes }, index) => (
-          <Polygon
-            key={index}
-            coordinates={outline.map(toLatLng)}
-            holes={holes.map((hole) => hole.map(toLatLng))}
-            strokeColor={MAP_COLORS.boundaryStroke}
-            strokeWidth={BOUNDARY_STROKE_WIDTH}
-            fillColor={MAP_COLORS.boundaryFill}
-          />
-        ))}
-        {fix && (
-          <Circle
-            center={toLatLng(fix)}
-            radius={fix.accuracyM}
-            strokeColor={MAP_COLORS.accuracyFill}
-            fillColor={MAP_COLORS.accuracyFill}
-          />
-        )}
-      </Fragment>
-      {listMarkers(props).map((marker, index) => (
-        <Marker
-          key={marker.key}
-          coordinate={toLatLng(marker.coordinates)}
-          anchor={{ x: 0.5, y: 0.5 }}
-          zIndex={index}
-        >
-          <MapMarker marker={marker} />
-        </Marker>
-      ))}
+      {/* Android cannot remove a child that was added while the activity was paused. */}
+      {isForeground && (
+        <>
+          <OverviewTileLayer />
+          <NativeFeatures {...props} />
+        </>
+      )}
     </MapView>
   );
 }

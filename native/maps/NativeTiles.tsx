@@ -7,11 +7,21 @@ import { TILE_SIZE } from '@/constants/maps';
 
 import { getDirectoryUri, getOverviewTilesUri, OVERVIEW_TILES_PATH } from './bundledFiles';
 
+// React Native mounts siblings in the order of their zIndex, and iOS stacks overlays by mount order.
+const Z_INDEXES = { overview: -2, saved: -1 };
+
 export function OverviewTileLayer() {
   // Only LocalTile reads Android's assets, and only UrlTile can hide Apple's base map.
   if (Platform.OS === 'android') {
     const pathTemplate = `${OVERVIEW_TILES_PATH}/{z}/{x}/{y}.png`;
-    return <LocalTile useAssets pathTemplate={pathTemplate} tileSize={TILE_SIZE} zIndex={-2} />;
+    return (
+      <LocalTile
+        useAssets
+        pathTemplate={pathTemplate}
+        tileSize={TILE_SIZE}
+        zIndex={Z_INDEXES.overview}
+      />
+    );
   }
   return (
     <UrlTile
@@ -19,6 +29,7 @@ export function OverviewTileLayer() {
       urlTemplate={`${getOverviewTilesUri()}/{z}/{x}/{y}.png`}
       maximumNativeZ={overviewMap.maxZoom}
       tileSize={TILE_SIZE}
+      zIndex={Z_INDEXES.overview}
     />
   );
 }
@@ -32,7 +43,7 @@ export function SavedTileLayer({ directory }: { directory: string }) {
       tileCachePath={directoryUri}
       urlTemplate={`${directoryUri}/{z}/{x}/{y}`}
       tileSize={TILE_SIZE}
-      zIndex={-1}
+      zIndex={Z_INDEXES.saved}
     />
   );
 }

@@ -5,6 +5,7 @@ import { location } from './location';
 jest.mock('expo-location', () => ({
   Accuracy: { Highest: 5 },
   getForegroundPermissionsAsync: jest.fn(),
+  requestForegroundPermissionsAsync: jest.fn(),
   hasServicesEnabledAsync: jest.fn(),
   getLastKnownPositionAsync: jest.fn(),
   watchPositionAsync: jest.fn(),
@@ -21,6 +22,18 @@ test.each([
   Location.hasServicesEnabledAsync.mockResolvedValue(isEnabled);
 
   expect(await location.getAccess()).toBe(expected);
+});
+
+test.each([
+  [true, 0],
+  [false, 1],
+])('with the permission granted: %s, it is requested %i times', async (granted, expectedCount) => {
+  Location.getForegroundPermissionsAsync.mockResolvedValue({ granted });
+  Location.requestForegroundPermissionsAsync.mockClear();
+
+  await location.requestPermission();
+
+  expect(Location.requestForegroundPermissionsAsync).toHaveBeenCalledTimes(expectedCount);
 });
 
 test('watching starts with the last known position and its original time', async () => {

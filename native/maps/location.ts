@@ -23,7 +23,9 @@ function toFix({ coords, timestamp }: Location.LocationObject): LocationFix {
 
 export const location: LocationProvider = {
   async requestPermission() {
-    await Location.requestForegroundPermissionsAsync();
+    // On Android even a request that shows no dialog pauses the activity.
+    const { granted } = await Location.getForegroundPermissionsAsync();
+    if (!granted) await Location.requestForegroundPermissionsAsync();
   },
 
   async getAccess() {

@@ -1,5 +1,5 @@
-import { useEffect, useImperativeHandle, useState } from 'react';
-import { AppState, StyleSheet } from 'react-native';
+import { useImperativeHandle } from 'react';
+import { StyleSheet } from 'react-native';
 import {
   Camera,
   CommonResolutions,
@@ -7,16 +7,8 @@ import {
   usePhotoOutput,
 } from 'react-native-vision-camera';
 
+import { useIsForeground } from '@/native/core/useIsForeground';
 import type { CameraViewProps } from '@/types/adapters/photos';
-
-function useIsForeground(): boolean {
-  const [state, setState] = useState(AppState.currentState);
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', setState);
-    return () => subscription.remove();
-  }, []);
-  return state !== 'background';
-}
 
 export default function CameraView({ ref, onReady, onError }: CameraViewProps) {
   const isForeground = useIsForeground();

@@ -29,7 +29,7 @@ function listNeededFiles(context: UserContext): OrderFiles[] {
   const orders = queryClient.getQueryData(getOrderListQuery(context).queryKey)?.orders ?? [];
   return orders
     .filter((order) => order.status !== 'done')
-    .sort((a, b) => a.dueDate.localeCompare(b.dueDate))
+    .sort((a, b) => Date.parse(a.dueDate) - Date.parse(b.dueDate))
     .map(({ id }) => {
       const documents = queryClient.getQueryData(getDocumentsQuery(context, id).queryKey) ?? [];
       const map = queryClient.getQueryData(getOrderMapQuery(context, id).queryKey);
