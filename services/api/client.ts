@@ -13,7 +13,7 @@ export type SessionEndReason = 'inactive' | 'expired';
 
 /** The server's API under one user's session. */
 export interface ApiClient {
-  get<Result>(path: string, params?: object): Promise<Result>;
+  get<Result>(path: string, params?: object, config?: { timeout: number }): Promise<Result>;
   post<Result>(path: string, data: unknown, config?: { timeout: number }): Promise<Result>;
   patch<Result>(path: string, data: unknown): Promise<Result>;
   delete<Result>(path: string): Promise<Result>;
@@ -105,7 +105,7 @@ export function createApiClient(dependencies: Dependencies): ApiClient {
   };
 
   return {
-    get: (url, params) => sendAuthorized({ url, params }),
+    get: (url, params, config) => sendAuthorized({ url, params, ...config }),
     post: (url, data, config) => sendAuthorized({ method: 'post', url, data, ...config }),
     patch: (url, data) => sendAuthorized({ method: 'patch', url, data }),
     delete: (url) => sendAuthorized({ method: 'delete', url }),

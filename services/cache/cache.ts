@@ -15,7 +15,10 @@ export interface Cache {
     queryKey: DataTag<QueryKey, Data, Error>,
     update: (data: Data | undefined) => NoInfer<Data> | undefined,
   ): Promise<void>;
-  /** Marks the matching queries as outdated. The next pull or screen that needs one fetches it. */
+  /**
+   * Marks the matching queries as outdated, and resolves when the marks are on disk. The next pull
+   * or screen that needs one fetches it.
+   */
   invalidate(filters: QueryFilters): Promise<void>;
   close(): Promise<void>;
 }
@@ -40,6 +43,7 @@ export async function openCache(files: FileStore, directory: string): Promise<Ca
     // A read in flight would clear the mark when it completes.
     await queryClient.cancelQueries(filters);
     await queryClient.invalidateQueries({ ...filters, refetchType: 'none' });
+    await queryFiles.flush();
   }
 
   return {

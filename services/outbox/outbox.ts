@@ -7,7 +7,7 @@ import type { Adapters } from '@/types/adapters';
 import type { OutboxItem, OutboxKind, OutboxPayloads } from '@/types/outbox';
 
 import { getItemTraits } from './handlers';
-import { findDependentItems, isUnsent } from './queues';
+import { findDependentItems, findQueueHeads, isUnsent } from './queues';
 
 const KEY_PREFIX = 'outbox:';
 
@@ -15,6 +15,8 @@ const KEY_PREFIX = 'outbox:';
 export interface Outbox {
   /** `items` is ordered oldest first. */
   store: StoreApi<{ items: OutboxItem[] }>;
+  /** The items that can be sent now, oldest first. Only these can have an attempt without result. */
+  listQueueHeads(): OutboxItem[];
   enqueue<Kind extends OutboxKind>(kind: Kind, payload: OutboxPayloads[Kind]): Promise<void>;
   /** Replaces the content of a refused item, which keeps its position and is sent again. */
   replace<Kind extends OutboxKind>(
@@ -73,6 +75,8 @@ export async function openOutbox(dependencies: Dependencies): Promise<Outbox> {
 
   return {
     store,
+
+    listQueueHeads: () => findQueueHeads(getItems()),
 
     enqueue: (kind, payload) =>
       runExclusive(async () => {

@@ -5,7 +5,6 @@ import type { ErrorCode } from '@/types/models';
 import type { OutboxItem, OutboxItemState } from '@/types/outbox';
 
 import { getItemTraits, sendItem } from './handlers';
-import { findNextItem } from './queues';
 
 /** Refusals that mean another change came first. There is nothing for the user to repair. */
 const CONFLICT_CODES: ErrorCode[] = ['stale_rev', 'timer_already_stopped'];
@@ -33,11 +32,12 @@ export function createProcessor(
   }
 
   async function recordFailure(item: OutboxItem, error: unknown): Promise<void> {
-    reportUploadErrorOnce(item);
+    const state = getFailureState(error);
+    // The toast promises another attempt, which a refused item does not get.
+    if (state === 'unconfirmed') reportUploadErrorOnce(item);
     const errorCode = getErrorCode(error);
     // Having no signal is the normal case in the forest, so it does not mark the item.
     if (errorCode === 'no_connection') return;
-    const state = getFailureState(error);
     await outbox.updateItems((stored) =>
       stored.id === item.id ? { ...stored, state, errorCode } : stored,
     );
@@ -47,7 +47,7 @@ export function createProcessor(
     const deferredIds = new Set<string>();
 
     while (!signal.aborted && connectivity.getState().hasNetwork) {
-      const item = findNextItem(outbox.store.getState().items, deferredIds);
+      const item = outbox.listQueueHeads().find(({ id }) => !deferredIds.has(id));
       if (!item) break;
       try {
         await sendItem(item, context);

@@ -8,28 +8,25 @@ export function isUnsent(item: OutboxItem): boolean {
 }
 
 /**
- * Returns the oldest item that can be sent. An item is blocked if it was refused or is in
- * `deferredIds`, stands behind a blocked item of its queue, or needs a record that one creates.
+ * Returns the items that can be sent, oldest first. An item is blocked if it was refused, stands
+ * behind another item of its queue, or needs a record that an earlier item creates.
  */
-export function findNextItem(
-  items: OutboxItem[],
-  deferredIds: ReadonlySet<string>,
-): OutboxItem | undefined {
-  const blockedQueues = new Set<string>();
+export function findQueueHeads(items: OutboxItem[]): OutboxItem[] {
+  const heads: OutboxItem[] = [];
+  const occupiedQueues = new Set<string>();
   const missingIds = new Set<string>();
 
   for (const item of items.filter(isUnsent)) {
     const { queue, createdIds, requiredIds } = getItemTraits(item);
     const isBlocked =
       item.state === 'refused' ||
-      deferredIds.has(item.id) ||
-      blockedQueues.has(queue) ||
+      occupiedQueues.has(queue) ||
       requiredIds.some((id) => missingIds.has(id));
-    if (!isBlocked) return item;
-    blockedQueues.add(queue);
+    if (!isBlocked) heads.push(item);
+    occupiedQueues.add(queue);
     createdIds.forEach((id) => missingIds.add(id));
   }
-  return undefined;
+  return heads;
 }
 
 /** Returns the items that need a record which `item` creates, directly or through other items. */

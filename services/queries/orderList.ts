@@ -1,9 +1,14 @@
 import { queryOptions } from '@tanstack/react-query';
 
+import { FULL_LIST_TIMEOUT_MS, REQUEST_TIMEOUT_MS } from '@/constants/sync';
+import { ORDER_ITEM_KINDS } from '@/domain/pendingOrders';
+import { PROGRESS_ITEM_KINDS } from '@/domain/pendingProgress';
 import type { UserContext } from '@/services/context';
 import type { Order, Schemas } from '@/types/models';
+import type { OutboxKind } from '@/types/outbox';
 
 const ORDER_LIST_KEY = ['orders'];
+const ORDER_WRITE_KINDS: OutboxKind[] = [...ORDER_ITEM_KINDS, ...PROGRESS_ITEM_KINDS];
 
 /**
  * Queries that belong to one order have the key `['order', orderId, …]`. They are invalidated when
@@ -17,18 +22,23 @@ export interface OrderList {
   cursor: string | null;
 }
 
-function applyDelta(previous: OrderList, delta: Schemas['OrderDelta']): OrderList {
+function applyDelta(
+  previous: OrderList,
+  delta: Schemas['OrderDelta'],
+  cursor: string | null,
+): OrderList {
   const replacedIds = new Set([...delta.orders.map((order) => order.id), ...delta.removedOrderIds]);
   // The previous cursor stays valid, and keeping it avoids rewriting the file on every pull.
   if (replacedIds.size === 0) return previous;
   const unchangedOrders = previous.orders.filter((order) => !replacedIds.has(order.id));
-  return { orders: [...unchangedOrders, ...delta.orders], cursor: delta.cursor };
+  return { orders: [...unchangedOrders, ...delta.orders], cursor };
 }
 
-async function fetchOrderList({ api, cache }: UserContext): Promise<OrderList> {
+async function fetchOrderList({ api, cache, outbox }: UserContext): Promise<OrderList> {
   const previous = cache.queryClient.getQueryData<OrderList>(ORDER_LIST_KEY);
   const since = previous?.cursor ?? undefined;
-  const delta = await api.get<Schemas['OrderDelta']>('/orders', { since });
+  const timeout = since ? REQUEST_TIMEOUT_MS : FULL_LIST_TIMEOUT_MS;
+  const delta = await api.get<Schemas['OrderDelta']>('/orders', { since }, { timeout });
 
   const changedIds = new Set<unknown>(delta.orders.map((order) => order.id));
   await cache.invalidate({
@@ -36,8 +46,13 @@ async function fetchOrderList({ api, cache }: UserContext): Promise<OrderList> {
     predicate: ({ queryKey }) => changedIds.has(queryKey[1]),
   });
 
-  if (previous && since) return applyDelta(previous, delta);
-  return { orders: delta.orders, cursor: delta.cursor };
+  // The response to an unfinished write can be older than this delta and still overwrite it. The
+  // cursor stays until that write is finished, so that the next delta repeats these changes.
+  const isWriteUnfinished = outbox
+    .listQueueHeads()
+    .some(({ kind }) => ORDER_WRITE_KINDS.includes(kind));
+  const cursor = isWriteUnfinished ? (since ?? null) : delta.cursor;
+  return previous && since ? applyDelta(previous, delta, cursor) : { orders: delta.orders, cursor };
 }
 
 export function getOrderListQuery(context: UserContext) {

@@ -34,7 +34,11 @@ interface Listeners {
 }
 
 /** Syncs at the start, on each reconnect, on return to the foreground and when the server asks. */
-function startSyncTriggers(adapters: SessionAdapters, context: UserContext, sync: Sync): () => void {
+function startSyncTriggers(
+  adapters: SessionAdapters,
+  context: UserContext,
+  sync: Sync,
+): () => void {
   const { realtime, connectivity } = context;
 
   function resumeSync(): void {

@@ -18,7 +18,7 @@ type Versions = Schemas['SyncVersions'];
 
 /** Invalidates each resource whose version changed: the queries whose key contains its name. */
 async function invalidateChangedResources(context: UserContext, isFull: boolean): Promise<void> {
-  const { api, cache } = context;
+  const { api, cache, outbox } = context;
   const versions = await api.get<Versions>('/sync/versions');
   const previous = cache.queryClient.getQueryData(pullStateQuery.queryKey);
   const changedResources = (Object.keys(versions) as (keyof Versions)[]).filter(
@@ -31,8 +31,12 @@ async function invalidateChangedResources(context: UserContext, isFull: boolean)
     const { queryKey } = getOrderListQuery(context);
     await cache.write(queryKey, (list) => list && { ...list, cursor: null });
   }
+  // The response to an unfinished write can be older than this version and still overwrite its
+  // entries. The version is recorded only after that write, so that they are fetched again.
+  const isTimeWriteUnfinished = outbox.listQueueHeads().some(({ kind }) => kind === 'time.change');
+  const timeEntries = isTimeWriteUnfinished ? previous?.versions.timeEntries : versions.timeEntries;
   await cache.write(pullStateQuery.queryKey, () => ({
-    versions,
+    versions: { ...versions, timeEntries: timeEntries ?? '' },
     lastFullPullAt: isFull || !previous ? Date.now() : previous.lastFullPullAt,
     lastSyncedAt: previous?.lastSyncedAt ?? null,
   }));

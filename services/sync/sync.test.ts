@@ -1,5 +1,11 @@
 import { buildMachine } from '@/dev/testing/factories/accounts';
-import { createSignedInPhone, enqueueTimeEntry, reconnectAndSync } from '@/dev/testing/outbox';
+import {
+  acceptTimeEntries,
+  createSignedInPhone,
+  enqueueTimeEntry,
+  getOutboxItems,
+  reconnectAndSync,
+} from '@/dev/testing/outbox';
 import type { TestPhone } from '@/dev/testing/phone';
 
 const IDLE_PULL_ROUTES = ['GET /sync/versions', 'GET /orders'];
@@ -120,4 +126,57 @@ test('the queries of an order that left the list are removed', async () => {
   await sync.run();
 
   expect(cache.queryClient.getQueryData(['order', 'removed-order', 'progress'])).toBeUndefined();
+});
+
+test('items saved during a short outage do not lengthen the retry delay', async () => {
+  const phone = await createIdlePhone();
+  phone.server.on('POST /time-entries', () => Promise.reject(new Error('connection refused')));
+  for (let index = 0; index < 5; index += 1) {
+    await enqueueTimeEntry(phone);
+    await jest.advanceTimersByTimeAsync(0);
+  }
+
+  acceptTimeEntries(phone);
+  await jest.advanceTimersByTimeAsync(1_000);
+
+  expect(getOutboxItems(phone)).toEqual([]);
+});
+
+test('a pull to refresh whose first request fails is completed by the retry', async () => {
+  const phone = await createIdlePhone();
+  const { api, sync } = phone.getUser();
+  const versions = await api.get<object>('/sync/versions');
+  phone.server.on('GET /sync/versions', () => Promise.reject(new Error('connection reset')));
+  await sync.refresh();
+
+  phone.server.on('GET /sync/versions', () => versions);
+  await jest.advanceTimersByTimeAsync(1_000);
+
+  expect(phone.server.getRequests('GET /orders')[0].params.since).toBeUndefined();
+});
+
+test('a pull whose first read of a query is cancelled by a write reports no error', async () => {
+  const phone = await createIdlePhone();
+  const { cache, sync } = phone.getUser();
+  cache.queryClient.removeQueries({ queryKey: ['machines'] });
+  phone.server.on('GET /machines', () => new Promise(() => undefined));
+  const run = sync.run();
+  await jest.advanceTimersByTimeAsync(0);
+
+  await cache.write(['machines'], () => []);
+  await run;
+
+  expect(sync.store.getState().errorCode).toBeNull();
+});
+
+test('the whole order list gets a longer timeout than a delta', async () => {
+  const phone = await createIdlePhone();
+  const request = jest.spyOn(phone.adapters.http, 'request');
+
+  await phone.getUser().sync.run();
+  await phone.getUser().sync.refresh();
+
+  const configs = request.mock.calls.map(([config]) => config);
+  const timeouts = configs.filter(({ url }) => url === '/orders').map(({ timeout }) => timeout);
+  expect(timeouts).toEqual([20_000, 300_000]);
 });

@@ -1,3 +1,4 @@
+import { CancelledError } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { PULL_INTERVAL_MS } from '@/constants/sync';
@@ -31,7 +32,7 @@ export function createSync(context: UserContext, { onUploadError, onPulled }: Li
   const { connectivity, signal } = context;
   const store = createStore<{ errorCode: ErrorCode | null }>(() => ({ errorCode: null }));
   let isFullPullForced = false;
-  let failureCount = 0;
+  let retryCount = 0;
   let nextRunTimer: ReturnType<typeof setTimeout> | undefined;
 
   // The two steps are coalesced separately, so that a slow pull never delays a new item.
@@ -46,7 +47,9 @@ export function createSync(context: UserContext, { onUploadError, onPulled }: Li
       onPulled();
       return true;
     } catch (error) {
-      store.setState({ errorCode: getErrorCode(error) });
+      isFullPullForced ||= isForced;
+      // A write cancels the reads that it outdates. The pull is then incomplete, but has not failed.
+      if (!(error instanceof CancelledError)) store.setState({ errorCode: getErrorCode(error) });
       return false;
     }
   });
@@ -54,9 +57,16 @@ export function createSync(context: UserContext, { onUploadError, onPulled }: Li
   function scheduleNextRun(hasSucceeded: boolean): void {
     clearTimeout(nextRunTimer);
     if (signal.aborted) return;
-    failureCount = hasSucceeded ? 0 : failureCount + 1;
-    const delayMs = hasSucceeded ? PULL_INTERVAL_MS : getBackoffDelayMs(failureCount);
-    nextRunTimer = setTimeout(run, delayMs);
+    if (hasSucceeded) retryCount = 0;
+    nextRunTimer = hasSucceeded
+      ? setTimeout(run, PULL_INTERVAL_MS)
+      : setTimeout(retryRun, getBackoffDelayMs(retryCount + 1));
+  }
+
+  /** Only these runs lengthen the delay: ten taps during an outage are not ten retries. */
+  function retryRun(): Promise<void> {
+    retryCount += 1;
+    return run();
   }
 
   async function run(): Promise<void> {

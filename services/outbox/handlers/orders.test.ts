@@ -144,6 +144,17 @@ describe('progress', () => {
     expect(phone.services.toasts.store.getState().toast.message).toMatch(/^Upload failed/);
   });
 
+  test('a refused upload shows no toast that promises another attempt', async () => {
+    const phone = await createOfflinePhone();
+    phone.server.on('POST /media', () => createErrorResponse(422, 'invalid_image'));
+    await enqueueProgress(phone, 1);
+
+    await reconnect(phone);
+
+    expect(getItems(phone)).toMatchObject([{ state: 'refused' }]);
+    expect(phone.services.toasts.store.getState().toast).toBeNull();
+  });
+
   test('a missing photo file is a refusal, so that the user can edit the entry', async () => {
     const phone = await createOfflinePhone();
     const [photo] = await enqueueProgress(phone, 1);

@@ -8,7 +8,10 @@ export const profileHandlers: OutboxHandlers<keyof ProfilePayloads> = {
     getQueue: () => 'profile',
     async send({ id, payload }, context) {
       const user = await context.api.patch<CurrentUser>('/me', { mutationId: id, ...payload });
-      await context.cache.write(getCurrentUserQuery(context).queryKey, () => user);
+      const { queryKey } = getCurrentUserQuery(context);
+      await context.cache.write(queryKey, () => user);
+      // The version does not change if another device reverts the edit before the next pull.
+      await context.cache.invalidate({ queryKey });
     },
   },
 };
