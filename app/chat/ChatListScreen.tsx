@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import EmptyState from '@/components/EmptyState';
 import FloatingButton, { FLOATING_BUTTON_INSET } from '@/components/FloatingButton';
 import QueryState from '@/components/QueryState';
+import RefreshableList from '@/components/RefreshableList';
 import Screen from '@/components/Screen';
 import { spacing } from '@/constants/theme';
 import { useChatList } from '@/hooks/useConversations';
@@ -18,13 +18,13 @@ export default function ChatListScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { entries, query } = useChatList();
-  const { isRefreshing, refresh } = useRefresh();
+  const { refresh } = useRefresh();
   const isLead = useCurrentUser().role === 'lead';
 
   return (
     <Screen title={t('common.tabs.chats')} scroll={false}>
       {entries ? (
-        <FlashList
+        <RefreshableList
           data={entries}
           keyExtractor={({ conversation }) => conversation.id}
           renderItem={({ item }) => <ChatCard entry={item} />}
@@ -36,10 +36,6 @@ export default function ChatListScreen() {
               action={{ label: t('chat.refresh'), icon: 'refresh', onPress: refresh }}
             />
           }
-          // By default the list follows its first row, which hides a chat that moves above it.
-          maintainVisibleContentPosition={{ disabled: true }}
-          refreshing={isRefreshing}
-          onRefresh={refresh}
           contentContainerStyle={{
             padding: spacing.lg,
             paddingBottom: isLead ? FLOATING_BUTTON_INSET : spacing.sm,

@@ -10,7 +10,7 @@ import ListCard from '@/components/ListCard';
 import ListRow from '@/components/ListRow';
 import QueryState from '@/components/QueryState';
 import Screen from '@/components/Screen';
-import TextField from '@/components/TextField';
+import SearchField from '@/components/SearchField';
 import { useColleagues } from '@/hooks/useColleagues';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useIsOnline } from '@/hooks/useSync';
@@ -66,15 +66,10 @@ function ColleaguePicker({ colleagues }: { colleagues: Colleague[] }) {
       {!isOnline && (
         <Banner tone="neutral" icon="cloud-offline-outline" title={t('chat.needsSignal')} />
       )}
-      <TextField
-        labelHidden
+      <SearchField
         label={t('chat.searchColleagues')}
-        placeholder={t('chat.searchColleagues')}
-        icon="search-outline"
         value={searchText}
         onChangeText={setSearchText}
-        autoCorrect={false}
-        enterKeyHint="search"
       />
       {matches.length > 0 ? (
         <ListCard>

@@ -10,6 +10,7 @@ import { getLocalDate } from '@/domain/calendar';
 import { canPrefetch, getDocumentKind, isOnlineOnly, type DocumentKind } from '@/domain/documents';
 import { useDocumentDownload } from '@/hooks/useDocumentFile';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useIsOnline } from '@/hooks/useSync';
 import type { Schemas } from '@/types/models';
 
@@ -36,6 +37,7 @@ export default function DocumentRow({ document, isOrderDone, onPress }: Props) {
   const { t } = useTranslation();
   const { formatDay, timeZone } = useFormat();
   const isOnline = useIsOnline();
+  const isNarrow = useIsNarrow();
   const sizeText = useFileSizeText(document.sizeBytes);
   const { isSaved, hasFailed, percent } = useDocumentDownload(document);
 
@@ -52,7 +54,7 @@ export default function DocumentRow({ document, isOrderDone, onPress }: Props) {
 
   return (
     <ListRow
-      icon={KIND_ICONS[getDocumentKind(document)]}
+      icon={isNarrow ? undefined : KIND_ICONS[getDocumentKind(document)]}
       title={document.name}
       subtitle={`${sizeText} · ${formatDay(getLocalDate(document.uploadedAt, timeZone), 'short')}`}
       onPress={onPress}

@@ -1,16 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 
 import EmptyState from '@/components/EmptyState';
 import ListCard from '@/components/ListCard';
 import QueryState from '@/components/QueryState';
+import RefreshableScrollView from '@/components/RefreshableScrollView';
 import SectionTitle from '@/components/SectionTitle';
-import { spacing } from '@/constants/theme';
 import { useSavedDocumentCount } from '@/hooks/useDocumentFile';
 import { useDocuments } from '@/hooks/useOrderFiles';
 import { useRefresh } from '@/hooks/useSync';
-import { useTheme } from '@/hooks/useTheme';
 import type { Order } from '@/types/models';
 
 import DocumentRow from './DocumentRow';
@@ -19,26 +17,21 @@ type Props = { order: Pick<Order, 'id' | 'status'> };
 
 export default function DocumentsTab({ order }: Props) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const navigation = useNavigation();
   const { query, documents } = useDocuments(order.id);
   const savedCount = useSavedDocumentCount(documents ?? []);
-  const { isRefreshing, refresh } = useRefresh();
+  const { refresh } = useRefresh();
 
-  if (!documents) return <QueryState query={query} style={styles.content} />;
+  if (!documents) {
+    return (
+      <RefreshableScrollView>
+        <QueryState query={query} />
+      </RefreshableScrollView>
+    );
+  }
 
   return (
-    <ScrollView
-      contentContainerStyle={styles.content}
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          onRefresh={refresh}
-          tintColor={colors.accent}
-          colors={[colors.accent]}
-        />
-      }
-    >
+    <RefreshableScrollView>
       {documents.length === 0 ? (
         <EmptyState
           icon="documents-outline"
@@ -63,10 +56,6 @@ export default function DocumentsTab({ order }: Props) {
           </ListCard>
         </>
       )}
-    </ScrollView>
+    </RefreshableScrollView>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
-});

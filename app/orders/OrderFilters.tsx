@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import ButtonRow from '@/components/ButtonRow';
 import Chip from '@/components/Chip';
-import IconButton from '@/components/IconButton';
-import TextField from '@/components/TextField';
+import SearchField from '@/components/SearchField';
 import { ORDER_STATUSES } from '@/constants/orders';
 import { spacing } from '@/constants/theme';
 import { countOrdersByStatus } from '@/domain/orders';
@@ -33,25 +32,10 @@ export default function OrderFilters({
 
   return (
     <View style={styles.filters}>
-      <TextField
-        labelHidden
+      <SearchField
         label={t('orders.search')}
-        placeholder={t('orders.search')}
-        icon="search-outline"
         value={searchText}
         onChangeText={onSearchTextChange}
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="search"
-        trailing={
-          searchText !== '' && (
-            <IconButton
-              icon="close"
-              label={t('orders.clearSearch')}
-              onPress={() => onSearchTextChange('')}
-            />
-          )
-        }
       />
       <ButtonRow role="radiogroup" aria-label={t('orders.filterByStatus')}>
         <Chip

@@ -1,10 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import EmptyState from '@/components/EmptyState';
 import { FLOATING_BUTTON_INSET } from '@/components/FloatingButton';
+import RefreshableList from '@/components/RefreshableList';
+import RefreshableScrollView from '@/components/RefreshableScrollView';
 import { spacing } from '@/constants/theme';
 import { createOrderSearch } from '@/domain/orderSearch';
 import { useRefresh } from '@/hooks/useSync';
@@ -25,16 +26,12 @@ function renderOrder({ item }: { item: LocalOrder }) {
 
 export default function OrderList({ orders, isLead }: Props) {
   const { t } = useTranslation();
-  const { isRefreshing, refresh } = useRefresh();
+  const { refresh } = useRefresh();
   const [searchText, setSearchText] = useState('');
   const [status, setStatus] = useState<OrderStatus | null>(null);
 
-  const deferredSearchText = useDeferredValue(searchText);
   const searchOrders = useMemo(() => createOrderSearch(orders), [orders]);
-  const matches = useMemo(
-    () => searchOrders(deferredSearchText),
-    [deferredSearchText, searchOrders],
-  );
+  const matches = useMemo(() => searchOrders(searchText), [searchText, searchOrders]);
   const visibleOrders = useMemo(
     () => (status ? matches.filter((order) => order.status === status) : matches),
     [matches, status],
@@ -47,19 +44,19 @@ export default function OrderList({ orders, isLead }: Props) {
 
   if (orders.length === 0) {
     return (
-      <ScrollView contentContainerStyle={[styles.empty, isLead && styles.aboveButton]}>
+      <RefreshableScrollView contentContainerStyle={isLead && styles.aboveButton}>
         <EmptyState
           icon="clipboard-outline"
           title={t('orders.emptyTitle')}
           hint={t(isLead ? 'orders.emptyHintLead' : 'orders.emptyHint')}
           action={{ label: t('orders.refresh'), icon: 'refresh', onPress: refresh }}
         />
-      </ScrollView>
+      </RefreshableScrollView>
     );
   }
 
   return (
-    <FlashList
+    <RefreshableList
       data={visibleOrders}
       keyExtractor={(order) => order.id}
       renderItem={renderOrder}
@@ -80,10 +77,6 @@ export default function OrderList({ orders, isLead }: Props) {
           action={{ label: t('orders.showAll'), onPress: handleReset }}
         />
       }
-      // By default the list follows its first visible row, which scrolls the filters out of view.
-      maintainVisibleContentPosition={{ disabled: true }}
-      refreshing={isRefreshing}
-      onRefresh={refresh}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.list, isLead && styles.aboveButton]}
@@ -92,7 +85,6 @@ export default function OrderList({ orders, isLead }: Props) {
 }
 
 const styles = StyleSheet.create({
-  empty: { flexGrow: 1, padding: spacing.lg },
   list: { padding: spacing.lg, paddingBottom: spacing.xs },
   aboveButton: { paddingBottom: FLOATING_BUTTON_INSET },
   item: { paddingBottom: spacing.md },

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildOrder } from '@/dev/testing/factories/orders';
 import { fillField, pressButton } from '@/dev/testing/interactions';
@@ -53,4 +53,17 @@ test('a search without a match offers to show all orders', async () => {
   await pressButton('Show all orders');
 
   expect(queryTitles()).toHaveLength(2);
+});
+
+test('a layout event that arrives after its row was filtered out is ignored', async () => {
+  await renderOrderList(createTestPhone({ orders }));
+  const handlers = screen.UNSAFE_root.findAll(
+    ({ type, props }) => type === 'View' && props.style?.position === 'absolute',
+  ).flatMap(({ props }) => props.onLayout ?? []);
+  const event = { nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 60 } } };
+
+  await fillField('Search number or title', '014');
+
+  expect(handlers.length).toBeGreaterThanOrEqual(orders.length);
+  expect(() => act(() => handlers.forEach((handler) => handler(event)))).not.toThrow();
 });

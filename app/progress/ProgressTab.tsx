@@ -1,17 +1,18 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import Banner from '@/components/Banner';
 import EmptyState from '@/components/EmptyState';
 import QueryState from '@/components/QueryState';
+import RefreshableList from '@/components/RefreshableList';
+import RefreshableScrollView from '@/components/RefreshableScrollView';
 import SectionTitle from '@/components/SectionTitle';
 import { spacing } from '@/constants/theme';
 import { getLocalDate } from '@/domain/calendar';
 import { useFormat } from '@/hooks/useFormat';
 import { useProgress } from '@/hooks/useProgress';
-import { useRefresh } from '@/hooks/useSync';
+import { useIsOnline } from '@/hooks/useSync';
 import type { Order } from '@/types/models';
 import type { LocalProgressEntry } from '@/types/orders';
 
@@ -24,12 +25,12 @@ export default function ProgressTab({ order }: Props) {
   const { t } = useTranslation();
   const { timeZone, formatDay } = useFormat();
   const { entries, isComplete, query } = useProgress(order.id);
-  const { isRefreshing, refresh } = useRefresh();
+  const isOnline = useIsOnline();
   const [entryToVoid, setEntryToVoid] = useState<LocalProgressEntry | null>(null);
 
   if (entries.length === 0) {
     return (
-      <ScrollView contentContainerStyle={[styles.content, styles.empty]}>
+      <RefreshableScrollView>
         {isComplete ? (
           <EmptyState
             icon="trending-up-outline"
@@ -39,8 +40,13 @@ export default function ProgressTab({ order }: Props) {
         ) : (
           <QueryState query={query} />
         )}
-      </ScrollView>
+      </RefreshableScrollView>
     );
+  }
+
+  function renderMissingEntries() {
+    if (isOnline) return <QueryState query={query} />;
+    return <Banner tone="neutral" icon="cloud-offline-outline" title={t('progress.incomplete')} />;
   }
 
   function renderEntry({ item: entry, index }: { item: LocalProgressEntry; index: number }) {
@@ -57,19 +63,11 @@ export default function ProgressTab({ order }: Props) {
 
   return (
     <>
-      <FlashList
+      <RefreshableList
         data={entries}
         keyExtractor={(entry) => entry.id}
         renderItem={renderEntry}
-        ListFooterComponent={
-          isComplete ? null : (
-            <Banner tone="neutral" icon="cloud-offline-outline" title={t('progress.incomplete')} />
-          )
-        }
-        // A new entry appears at the top and must not be scrolled out of view.
-        maintainVisibleContentPosition={{ disabled: true }}
-        refreshing={isRefreshing}
-        onRefresh={refresh}
+        ListFooterComponent={isComplete ? null : renderMissingEntries()}
         contentContainerStyle={styles.content}
       />
       {entryToVoid && (
@@ -81,6 +79,5 @@ export default function ProgressTab({ order }: Props) {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  empty: { flexGrow: 1 },
   row: { gap: spacing.sm },
 });

@@ -10,6 +10,7 @@ import {
 import { KeyboardChatScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import ListCell from '@/components/ListCell';
 import { spacing } from '@/constants/theme';
 import { getReadSequenceNumber } from '@/domain/conversations';
 import { buildMessageRows, type MessageRow } from '@/domain/messageRows';
@@ -83,6 +84,7 @@ export default function MessageList({ conversation, messages, history, listRef }
         keyExtractor={({ message }) => message.id}
         getItemType={({ message }) => (message.photo ? 'photo' : 'text')}
         renderItem={renderRow}
+        CellRendererComponent={ListCell}
         renderScrollComponent={renderScrollView}
         ListHeaderComponent={history.hasOlder ? <HistoryStatus history={history} /> : null}
         initialScrollIndex={firstUnreadIndex === -1 ? undefined : firstUnreadIndex}
