@@ -39,13 +39,3 @@ export function countOrdersByStatus(
   for (const order of orders) counts[order.status] += 1;
   return counts;
 }
-
-/** The distinct species of `orders`, most frequent first. A mixed stand lists several. */
-export function getFrequentSpecies(orders: readonly Pick<Order, 'species'>[]): string[] {
-  const counts = new Map<string, number>();
-  for (const name of orders.flatMap((order) => order.species?.split(',') ?? [])) {
-    const species = name.trim();
-    if (species) counts.set(species, (counts.get(species) ?? 0) + 1);
-  }
-  return [...counts].sort((first, second) => second[1] - first[1]).map(([species]) => species);
-}

@@ -1,11 +1,11 @@
 import { getStatusAfterWork } from '@/domain/orderStatus';
 import {
   applyPendingProgress,
-  getSyncState,
+  getRecordSyncState,
   type Author,
   type ProgressItem,
 } from '@/domain/pendingProgress';
-import { withAddedQuantities, withProgressPct, withProgressTotals } from '@/domain/progressPct';
+import { addDoneQuantities, applyComputedPct, applyProgressTotals } from '@/domain/progressPct';
 import type { Order } from '@/types/models';
 import type { LocalOrder, ProgressEntry } from '@/types/orders';
 import type { OutboxItem } from '@/types/outbox';
@@ -40,7 +40,7 @@ function createPendingOrder(item: OutboxItem<'order.create'>, author: Author): L
     createdBy: author.id,
     updatedAt: item.createdAt,
     rev: INITIAL_REV,
-    syncState: getSyncState(item),
+    syncState: getRecordSyncState(item),
   };
 }
 
@@ -52,15 +52,15 @@ function applyProgressItems(order: LocalOrder, work: PendingWork): LocalOrder {
   const entries = applyPendingProgress(cachedEntries ?? [], items, work.author);
   const startedOrder = { ...order, status: getStatusAfterWork(order.status) };
   // Summing the entries, unlike adding to the server's sum, cannot count an entry twice.
-  if (cachedEntries) return withProgressTotals(startedOrder, entries);
+  if (cachedEntries) return applyProgressTotals(startedOrder, entries);
   return entries
     .filter((entry) => entry.voidedAt === null)
-    .reduce<LocalOrder>(withAddedQuantities, startedOrder);
+    .reduce<LocalOrder>(addDoneQuantities, startedOrder);
 }
 
 function applyTimeItems(order: LocalOrder, work: PendingWork): LocalOrder {
-  if (!work.orderIdsWithTime.has(order.id)) return order;
-  return { ...order, status: getStatusAfterWork(order.status) };
+  if (order.status !== 'open' || !work.orderIdsWithTime.has(order.id)) return order;
+  return { ...order, status: getStatusAfterWork(order.status), isStartedByUnsentTime: true };
 }
 
 /** Applies the unsent work to the cached `orders`. An unaffected order keeps its identity. */
@@ -73,8 +73,8 @@ export function applyPendingWork(orders: readonly Order[], work: PendingWork): L
     if (item.kind === 'order.create' && !order) {
       ordersById.set(orderId, createPendingOrder(item, work.author));
     } else if (item.kind === 'order.update' && order) {
-      const syncState = getSyncState(item, order);
-      ordersById.set(orderId, withProgressPct({ ...order, ...item.payload.changes, syncState }));
+      const syncState = getRecordSyncState(item, order);
+      ordersById.set(orderId, applyComputedPct({ ...order, ...item.payload.changes, syncState }));
     }
   }
 

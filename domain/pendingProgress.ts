@@ -9,7 +9,10 @@ export type ProgressItem = OutboxItem<(typeof PROGRESS_ITEM_KINDS)[number]>;
 export type Author = Pick<CurrentUser, 'id' | 'displayName'>;
 
 /** The state of `record` once `item` is applied to it. One failed item makes the record failed. */
-export function getSyncState(item: OutboxItem, record?: UnsentState): UnsentState['syncState'] {
+export function getRecordSyncState(
+  item: OutboxItem,
+  record?: UnsentState,
+): UnsentState['syncState'] {
   return item.state === 'waiting' && record?.syncState !== 'failed' ? 'local' : 'failed';
 }
 
@@ -30,7 +33,7 @@ function createPendingEntry(
     userName: author.displayName,
     voidedAt: null,
     voidReason: null,
-    syncState: getSyncState(item),
+    syncState: getRecordSyncState(item),
   };
 }
 
@@ -56,7 +59,7 @@ export function applyPendingProgress(
       ...entry,
       voidedAt: item.createdAt,
       voidReason: item.payload.reason,
-      syncState: getSyncState(item, entry),
+      syncState: getRecordSyncState(item, entry),
     });
   }
 

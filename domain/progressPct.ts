@@ -29,30 +29,30 @@ export function computeProgressPct(order: OrderQuantities): number | null {
   return Math.min(100, Math.floor((200 * done + planned) / (2 * planned)));
 }
 
-export function withProgressPct<T extends OrderQuantities & Pick<Order, 'progressPct'>>(
+export function applyComputedPct<T extends OrderQuantities & Pick<Order, 'progressPct'>>(
   order: T,
 ): T {
   return { ...order, progressPct: computeProgressPct(order) ?? order.progressPct };
 }
 
 /** Sets the done quantities and `progressPct` of `order` from all of its progress entries. */
-export function withProgressTotals<T extends Order>(
+export function applyProgressTotals<T extends Order>(
   order: T,
   entries: readonly Pick<ProgressEntry, 'volumeM3' | 'areaHa' | 'voidedAt'>[],
 ): T {
   const countedEntries = entries.filter((entry) => entry.voidedAt === null);
-  return withProgressPct({
+  return applyComputedPct({
     ...order,
     doneVolumeM3: sumQuantities(countedEntries.map((entry) => entry.volumeM3)),
     doneAreaHa: sumQuantities(countedEntries.map((entry) => entry.areaHa)),
   });
 }
 
-export function withAddedQuantities<T extends Order>(
+export function addDoneQuantities<T extends Order>(
   order: T,
   { volumeM3, areaHa }: Pick<ProgressEntry, 'volumeM3' | 'areaHa'>,
 ): T {
-  return withProgressPct({
+  return applyComputedPct({
     ...order,
     doneVolumeM3: sumQuantities([order.doneVolumeM3, volumeM3]),
     doneAreaHa: sumQuantities([order.doneAreaHa, areaHa]),

@@ -1,6 +1,7 @@
 import { ORDER_ITEM_KINDS, type OrderItem } from '@/domain/pendingOrders';
+import { findCachedOrder } from '@/services/queries/orderList';
 import type { Order } from '@/types/models';
-import type { OrderChanges, OrderFields, OrderStatus } from '@/types/orders';
+import type { LocalOrder, OrderChanges, OrderFields, OrderStatus } from '@/types/orders';
 
 import { useUnsentItems } from './useOutbox';
 import { useUserServices } from './useServices';
@@ -14,11 +15,28 @@ export function isEditableInForm(item: OrderItem): boolean {
 
 /** Each action resolves when the change is stored in the outbox, and rejects if storage is full. */
 export function useOrderActions() {
-  const { outbox } = useUserServices();
+  const context = useUserServices();
+  const { outbox } = context;
   const items = useUnsentItems(ORDER_ITEM_KINDS);
 
   function enqueueChanges({ id, title, rev }: Order, changes: OrderChanges): Promise<void> {
     return outbox.enqueue('order.update', { orderId: id, orderTitle: title, rev, changes });
+  }
+
+  /** `order` can predate a dialog, during which the server may have confirmed an earlier edit. */
+  function enqueueAtCurrentRev(order: Order, changes: OrderChanges): Promise<void> {
+    return enqueueChanges(
+      { ...order, rev: findCachedOrder(context, order.id)?.rev ?? order.rev },
+      changes,
+    );
+  }
+
+  async function applyChanges(order: LocalOrder, changes: OrderChanges): Promise<void> {
+    // Time has its own queue and can arrive later, and an open order cannot be paused or finished.
+    if (changes.status && order.isStartedByUnsentTime) {
+      await enqueueAtCurrentRev(order, { status: 'in_progress' });
+    }
+    await enqueueAtCurrentRev(order, changes);
   }
 
   /** A refused item blocks the order's queue, so the changes go into it instead of behind it. */
@@ -42,7 +60,8 @@ export function useOrderActions() {
     editOrder,
     createOrder: (orderId: string, fields: OrderFields) =>
       outbox.enqueue('order.create', { orderId, fields }),
-    changeStatus: (order: Order, status: OrderStatus) => enqueueChanges(order, { status }),
-    setProgressPct: (order: Order, progressPct: number) => enqueueChanges(order, { progressPct }),
+    applyChanges,
+    changeStatus: (order: LocalOrder, status: OrderStatus) => applyChanges(order, { status }),
+    setProgressPct: (order: Order, progressPct: number) => applyChanges(order, { progressPct }),
   };
 }

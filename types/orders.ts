@@ -27,7 +27,10 @@ export interface UnsentState {
 }
 
 /** An order with its unsent changes applied. `number` is empty until the server assigns one. */
-export type LocalOrder = Order & UnsentState;
+export interface LocalOrder extends Order, UnsentState {
+  /** The order is open on the server until a time entry in the outbox arrives. */
+  isStartedByUnsentTime?: boolean;
+}
 
 /** A progress entry with its unsent changes applied. */
 export interface LocalProgressEntry extends Omit<ProgressEntry, 'photoUrls'>, UnsentState {

@@ -23,6 +23,12 @@ export default function CrewField({ value, onChange, initialIds, createdBy }: Pr
   const activeIds = (useColleagues().data ?? []).filter(({ active }) => active).map(({ id }) => id);
   const listedIds = [...new Set([user.id, ...initialIds, ...activeIds, ...value])];
 
+  function handleToggle(id: string) {
+    const ids = value.includes(id) ? value.filter((other) => other !== id) : [...value, id];
+    // The server sorts the ids. In any other order, the same crew would count as a change.
+    onChange(ids.sort());
+  }
+
   return (
     <Field label={t('orders.fields.assigneeIds')} hint={t('orders.crewHint')}>
       <ButtonRow>
@@ -39,9 +45,7 @@ export default function CrewField({ value, onChange, initialIds, createdBy }: Pr
               icon={isSelected ? selectedIcon : 'add'}
               selected={isSelected}
               disabled={isLocked}
-              onPress={() =>
-                onChange(isSelected ? value.filter((other) => other !== id) : [...value, id])
-              }
+              onPress={() => handleToggle(id)}
             />
           );
         })}

@@ -1,7 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createErrorResponse } from '@/dev/testing/adapters/stubServer';
-import { buildUser } from '@/dev/testing/factories/accounts';
+import { buildColleague, buildUser } from '@/dev/testing/factories/accounts';
 import { buildOrder, buildOrderFields } from '@/dev/testing/factories/orders';
 import { fillField, pressButton } from '@/dev/testing/interactions';
 import { createTestPhone } from '@/dev/testing/phone';
@@ -81,6 +81,18 @@ test.each([
   await pressButton('Save order');
 
   expect(getOutboxItems(phone)[0].payload.rev).toBe(rev);
+});
+
+test('removing a colleague and adding them again is no change', async () => {
+  const phone = createLeadPhone([buildOrder({ assigneeIds: ['user-anna', 'user-jonas'] })]);
+  phone.server.on('GET /colleagues', () => [buildColleague()]);
+  await openEditOrder(phone);
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Anna Keller', checked: true }));
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Anna Keller', checked: false }));
+
+  await pressButton('Save order');
+
+  expect(getOutboxItems(phone)).toEqual([]);
 });
 
 test('saving an unchanged order queues nothing', async () => {

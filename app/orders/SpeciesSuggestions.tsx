@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import ButtonRow from '@/components/ButtonRow';
 import Chip from '@/components/Chip';
-import { getFrequentSpecies } from '@/domain/orders';
+import { getFrequentSpecies, suggestSpecies } from '@/domain/species';
 import { useOrders } from '@/hooks/useOrders';
 
 type Props = { input: string; onSelect: (species: string) => void };
@@ -19,16 +19,13 @@ export default function SpeciesSuggestions({ input, onSelect }: Props) {
     return [...new Set([...getFrequentSpecies(orders ?? []), ...commonSpecies])];
   }, [orders, t]);
 
-  const searchText = input.trim().toLowerCase();
-  const suggestions = knownSpecies
-    .filter((species) => species !== input && species.toLowerCase().includes(searchText))
-    .slice(0, MAX_SUGGESTION_COUNT);
+  const suggestions = suggestSpecies(knownSpecies, input).slice(0, MAX_SUGGESTION_COUNT);
   if (suggestions.length === 0) return null;
 
   return (
     <ButtonRow>
-      {suggestions.map((species) => (
-        <Chip key={species} label={species} onPress={() => onSelect(species)} />
+      {suggestions.map(({ name, text }) => (
+        <Chip key={name} label={name} onPress={() => onSelect(text)} />
       ))}
     </ButtonRow>
   );

@@ -6,7 +6,7 @@ import Card from '@/components/Card';
 import ProgressBar from '@/components/ProgressBar';
 import Text from '@/components/Text';
 import { spacing } from '@/constants/theme';
-import { getProgressMeasure, withAddedQuantities } from '@/domain/progressPct';
+import { getProgressMeasure, addDoneQuantities } from '@/domain/progressPct';
 import { parseQuantity } from '@/domain/quantity';
 import { useFormat } from '@/hooks/useFormat';
 import { useOrderFormat } from '@/hooks/useOrderFormat';
@@ -14,7 +14,7 @@ import type { Order } from '@/types/models';
 
 type Props = { order: Order; volumeInput: string; areaInput: string };
 
-function parseOrIgnore(input: string): number | null {
+function parseValidQuantity(input: string): number | null {
   const result = parseQuantity(input);
   return result.success ? result.value : null;
 }
@@ -24,8 +24,11 @@ export default function TotalPreview({ order, volumeInput, areaInput }: Props) {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
   const { formatQuantity } = useOrderFormat();
-  const quantities = { volumeM3: parseOrIgnore(volumeInput), areaHa: parseOrIgnore(areaInput) };
-  const updatedOrder = withAddedQuantities(order, quantities);
+  const quantities = {
+    volumeM3: parseValidQuantity(volumeInput),
+    areaHa: parseValidQuantity(areaInput),
+  };
+  const updatedOrder = addDoneQuantities(order, quantities);
   const measure = getProgressMeasure(updatedOrder);
   if (!measure) return null;
 

@@ -59,6 +59,11 @@ export function getOrderListQuery(context: UserContext) {
   return queryOptions({ queryKey: ORDER_LIST_KEY, queryFn: () => fetchOrderList(context) });
 }
 
+export function findCachedOrder(context: UserContext, orderId: string): Order | undefined {
+  const list = context.cache.queryClient.getQueryData(getOrderListQuery(context).queryKey);
+  return list?.orders.find(({ id }) => id === orderId);
+}
+
 /** Writes an order from a server response to the cached list. */
 export function cacheOrder(context: UserContext, order: Order): Promise<void> {
   return context.cache.write(getOrderListQuery(context).queryKey, (list) => ({

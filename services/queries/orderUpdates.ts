@@ -4,7 +4,7 @@ import { getStatusAfterWork } from '@/domain/orderStatus';
 import type { UserContext } from '@/services/context';
 import type { Order } from '@/types/models';
 
-import { cacheOrder, getOrderListQuery } from './orderList';
+import { cacheOrder, findCachedOrder } from './orderList';
 
 /** Does nothing if the order is not cached or `update` returns its argument. */
 export async function updateCachedOrder(
@@ -12,8 +12,7 @@ export async function updateCachedOrder(
   orderId: string,
   update: (order: Order) => Order,
 ): Promise<void> {
-  const list = context.cache.queryClient.getQueryData(getOrderListQuery(context).queryKey);
-  const order = list?.orders.find(({ id }) => id === orderId);
+  const order = findCachedOrder(context, orderId);
   if (!order) return;
   const updatedOrder = update(order);
   if (updatedOrder !== order) await cacheOrder(context, updatedOrder);

@@ -1,6 +1,6 @@
 import { queryOptions } from '@tanstack/react-query';
 
-import { withProgressTotals } from '@/domain/progressPct';
+import { applyProgressTotals } from '@/domain/progressPct';
 import type { UserContext } from '@/services/context';
 import type { ProgressEntry } from '@/types/orders';
 
@@ -30,5 +30,5 @@ export async function cacheProgressEntry(
   await cacheOrderStart(context, entry.orderId);
   const entries = cache.queryClient.getQueryData(queryKey);
   if (!entries) return;
-  await updateCachedOrder(context, entry.orderId, (order) => withProgressTotals(order, entries));
+  await updateCachedOrder(context, entry.orderId, (order) => applyProgressTotals(order, entries));
 }

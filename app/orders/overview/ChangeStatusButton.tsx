@@ -8,10 +8,9 @@ import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useOptionPicker } from '@/hooks/useOptionPicker';
 import { useOrderActions } from '@/hooks/useOrderActions';
 import { useToast } from '@/hooks/useToast';
-import type { Order } from '@/types/models';
-import type { OrderStatus } from '@/types/orders';
+import type { LocalOrder, OrderStatus } from '@/types/orders';
 
-type Props = { order: Order };
+type Props = { order: LocalOrder };
 
 function getActionKey(from: OrderStatus, to: OrderStatus) {
   if (to === 'paused') return 'orders.pause';

@@ -89,6 +89,17 @@ describe('order edits', () => {
     expect(getItems(phone)).toMatchObject([{ state: 'notice' }]);
     expect(getCachedOrder(phone)).toEqual(order);
   });
+
+  test('an edit by a user who was unassigned does not block their progress', async () => {
+    const phone = await createOfflinePhone();
+    phone.server.on('PATCH /orders/*', () => createErrorResponse(404, 'not_found'));
+    await enqueueUpdate(phone, { status: 'in_progress' });
+    await enqueueProgress(phone, 0);
+
+    await reconnect(phone);
+
+    expect(getItems(phone)).toMatchObject([{ kind: 'order.update', state: 'notice' }]);
+  });
 });
 
 describe('progress', () => {

@@ -1,5 +1,5 @@
 import type { UserContext } from '@/services/context';
-import { AppError } from '@/services/errors';
+import { AppError, getErrorCode } from '@/services/errors';
 import type { OutboxHandler, OutboxHandlers } from '@/services/outbox/handler';
 import { uploadPhoto } from '@/services/photos/uploadPhoto';
 import { cacheOrder } from '@/services/queries/orderList';
@@ -78,6 +78,10 @@ const updateOrderHandler: OutboxHandler<'order.update'> = {
     } catch (error) {
       if (error instanceof AppError && error.code === 'stale_rev') {
         await cacheOrder(context, (error.body as Schemas['StaleRevResponse']).order);
+      }
+      // Being unassigned is a newer edit too. As a refusal it would block the progress behind it.
+      if (getErrorCode(error) === 'not_found') {
+        throw new AppError('stale_rev', `The user is no longer assigned to order ${orderId}`, true);
       }
       throw error;
     }
