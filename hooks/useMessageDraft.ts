@@ -31,13 +31,19 @@ export function useMessageDraft({ id, title, orderId }: Conversation) {
   }
 
   /** Queues one message per photo, with the text on the first. What is not queued stays. */
-  async function send(): Promise<void> {
-    const { photos } = latestDraft.current;
-    for (const photo of photos.length > 0 ? photos : [null]) {
-      const text = latestDraft.current.text.trim() || null;
+  async function sendMessages(): Promise<void> {
+    const { text: draftText, photos } = latestDraft.current;
+    for (const [index, photo] of (photos.length > 0 ? photos : [null]).entries()) {
+      const sentText = index === 0 ? draftText : '';
+      const text = sentText.trim() || null;
       const payload = { conversationId: id, conversationTitle: title, orderId, text, photo };
       await outbox.enqueue('chat.send', payload);
-      updateDraft({ text: '', photos: getOtherPhotos(photo) });
+      // What the user typed during the write is the start of the next message.
+      const currentText = latestDraft.current.text;
+      const remainingText = currentText.startsWith(sentText)
+        ? currentText.slice(sentText.length)
+        : '';
+      updateDraft({ text: remainingText, photos: getOtherPhotos(photo) });
     }
   }
 
@@ -54,6 +60,6 @@ export function useMessageDraft({ id, title, orderId }: Conversation) {
       updateDraft({ photos: getOtherPhotos(photo) });
       void removePhotos([photo]);
     },
-    send,
+    sendMessages,
   };
 }

@@ -80,6 +80,20 @@ describe('composer', () => {
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('I need diesel.');
   });
 
+  it('keeps what is typed while the message is being stored', async () => {
+    const { outbox } = (await openConversation()).getUser();
+    let finishWrite;
+    jest
+      .spyOn(outbox, 'enqueue')
+      .mockReturnValue(new Promise((resolve) => (finishWrite = resolve)));
+    await sendText('I need diesel.');
+    await fillField('Message', 'I need diesel.And oil');
+
+    await act(async () => finishWrite());
+
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('And oil');
+  });
+
   it('sends one message per photo, with the text on the first', async () => {
     const phone = await openConversation();
     phone.adapters.pickPhotos.mockResolvedValue(['file:///a.jpg', 'file:///b.jpg']);

@@ -80,7 +80,7 @@ export default function Composer({ conversation, onSent }: Props) {
           icon="send"
           label={t('chat.send')}
           disabled={!draft.canSend || photoInput.isImporting}
-          onPress={() => draft.send().then(onSent, showError)}
+          onPress={() => draft.sendMessages().then(onSent, showError)}
         />
       </View>
     </>
