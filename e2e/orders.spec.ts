@@ -1,4 +1,5 @@
 import { expect, test } from './support';
+import { pickOption } from './support/actionSheet';
 import {
   addProgress,
   changeStatus,
@@ -114,6 +115,58 @@ test("after a conflict the server's version wins and a notice names the change",
   await expect(phone.getByText(/Not applied: Status: In progress/)).toBeVisible();
   await expect(phone.getByText('Spruce thinning, upper slope')).toBeVisible();
   await expect(phone.getByText('Open', { exact: true })).toBeVisible();
+});
+
+test('a change that lost a conflict can be applied again', async ({ office, phone }) => {
+  const worker = await office.createUser();
+  const order = await office.createOrder({ assignees: [worker] });
+  await phone.signIn(worker);
+  await openOrder(phone);
+  await phone.goOffline();
+  await changeStatus(phone, 'Start order');
+  await office.updateOrder(order, { title: 'Spruce thinning, upper slope' });
+  await phone.goOnline();
+
+  await getButton(phone, 'Apply again').click();
+
+  await expect.poll(() => office.getOrder(order.id)).toMatchObject({ status: 'in_progress' });
+  await expect(phone.getByText('Your change was not applied')).toHaveCount(0);
+});
+
+test('an order that only an unsent timer has started can be paused', async ({ office, phone }) => {
+  const worker = await office.createUser();
+  const order = await office.createOrder({ assignees: [worker] });
+  await phone.signIn(worker);
+  await openOrder(phone);
+  await phone.goOffline();
+  await getButton(phone, 'Start timer').click();
+  await getButton(phone, 'Stop timer').waitFor();
+  await changeStatus(phone, 'Pause order');
+  await phone.context.route('**/time-entries', (route) => route.abort());
+
+  await phone.goOnline();
+
+  await expect.poll(() => office.getOrder(order.id)).toMatchObject({ status: 'paused' });
+});
+
+test('an edit that is confirmed while the status picker is open causes no conflict', async ({
+  office,
+  phone,
+}) => {
+  const worker = await office.createUser();
+  const order = await office.createOrder({ assignees: [worker] });
+  await phone.signIn(worker);
+  await openOrder(phone);
+  const releaseEdits = await phone.holdRequests(`**/orders/${order.id}`);
+  await changeStatus(phone, 'Start order');
+  await phone.getByText('In progress', { exact: true }).waitFor();
+  await getButton(phone, 'Change status').click();
+  releaseEdits();
+  await phone.page.getByText('Pending', { exact: true }).first().waitFor({ state: 'detached' });
+
+  await pickOption(phone.page, 'Pause order');
+
+  await expect.poll(() => office.getOrder(order.id)).toMatchObject({ status: 'paused' });
 });
 
 test('a colleague whom the lead adds to the crew gets the order', async ({

@@ -57,6 +57,7 @@ export function usePhotoUri(photo: Photo, orderId: string | null) {
   const context = useUserServices();
   const isOnline = useIsOnline();
   const [result, setResult] = useState<{ photoId: string; uri: string | null } | null>(null);
+  const [attemptCount, setAttemptCount] = useState(0);
   const isSettled = result?.photoId === photo.id;
   const uri = isSettled ? result.uri : null;
 
@@ -73,7 +74,12 @@ export function usePhotoUri(photo: Photo, orderId: string | null) {
     return () => {
       isCurrent = false;
     };
-  }, [isOnline, photo.id, uri]);
+  }, [attemptCount, isOnline, photo.id, uri]);
 
-  return { uri, hasFailed: isSettled && uri === null };
+  function retryLoad(): void {
+    setResult(null);
+    setAttemptCount(attemptCount + 1);
+  }
+
+  return { uri, hasFailed: isSettled && uri === null, retryLoad };
 }

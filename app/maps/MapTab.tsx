@@ -2,6 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import Pill from '@/components/Pill';
+import { COMPACT_MAX_FONT_SCALE } from '@/constants/theme';
 import { getBoundaryParts, getSiteBounds } from '@/domain/geometry';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useLocation } from '@/hooks/useLocation';
@@ -52,7 +54,18 @@ export default function MapTab({ order }: Props) {
         rescuePoints={orderMap?.rescuePoints}
         fix={location.fix}
         onLocateWithoutFix={handleLocateWithoutFix}
-        status={<TileStatusPill orderMap={orderMap} isOrderDone={order.status === 'done'} />}
+        status={
+          bounds ? (
+            <TileStatusPill orderMap={orderMap} isOrderDone={order.status === 'done'} />
+          ) : (
+            <Pill
+              icon="help-circle-outline"
+              tone="warning"
+              label={t('maps.noSite')}
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            />
+          )
+        }
         panel={
           <MeetingPointPanel
             meetingPoint={meetingPoint}

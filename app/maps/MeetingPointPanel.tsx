@@ -1,19 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import Button from '@/components/Button';
 import ButtonRow from '@/components/ButtonRow';
 import Card from '@/components/Card';
 import Text from '@/components/Text';
 import { COMPACT_MAX_FONT_SCALE, spacing } from '@/constants/theme';
-import { getNavigationUrl } from '@/domain/externalUrls';
 import { formatCoordinates, getDistanceM } from '@/domain/geometry';
 import type { LocationState } from '@/hooks/useLocation';
-import { useServices } from '@/hooks/useServices';
-import { useToast } from '@/hooks/useToast';
 import type { Coordinates } from '@/types/geometry';
 
 import { useDistanceText } from './useDistanceText';
+import { useOpenMapsApp } from './useOpenMapsApp';
 
 type Props = {
   meetingPoint: Coordinates | null;
@@ -28,13 +26,12 @@ const MIN_WINDOW_HEIGHT = 700;
 
 export default function MeetingPointPanel({ meetingPoint, location, onEmergencyPress }: Props) {
   const { t } = useTranslation();
-  const { linking } = useServices();
-  const { showToast } = useToast();
+  const openMapsApp = useOpenMapsApp();
   const { formatDistance } = useDistanceText();
   const { height, fontScale } = useWindowDimensions();
   const isCompact = height < MIN_WINDOW_HEIGHT || fontScale > COMPACT_MAX_FONT_SCALE;
 
-  function describeWayTo(target: Coordinates): string {
+  function formatDistanceStatus(target: Coordinates): string {
     const { fix, status } = location;
     if (!fix) {
       return t(
@@ -43,12 +40,6 @@ export default function MeetingPointPanel({ meetingPoint, location, onEmergencyP
     }
     if (getDistanceM(fix, target) < ARRIVAL_DISTANCE_M) return t('maps.arrived');
     return formatDistance(fix, target);
-  }
-
-  function handleNavigate(target: Coordinates): Promise<void> {
-    return linking
-      .openUrl(getNavigationUrl(target, Platform.OS))
-      .catch(() => showToast(t('maps.noMapsApp'), 'error'));
   }
 
   const emergencyButton = (
@@ -69,7 +60,7 @@ export default function MeetingPointPanel({ meetingPoint, location, onEmergencyP
       icon="navigate-outline"
       label={t(isCompact ? 'maps.navigateShort' : 'maps.navigate')}
       aria-label={t('maps.navigate')}
-      onPress={() => handleNavigate(meetingPoint)}
+      onPress={() => openMapsApp(meetingPoint)}
     />
   );
   const title = t(meetingPoint ? 'maps.meetingPoint' : 'maps.noMeetingPoint');
@@ -78,7 +69,9 @@ export default function MeetingPointPanel({ meetingPoint, location, onEmergencyP
     return (
       <Card style={styles.compactCard}>
         <Text variant="label" align="center">
-          {meetingPoint && location.fix ? `${title} · ${describeWayTo(meetingPoint)}` : title}
+          {meetingPoint && location.fix
+            ? `${title} · ${formatDistanceStatus(meetingPoint)}`
+            : title}
         </Text>
         <ButtonRow>
           {navigateButton}
@@ -90,7 +83,7 @@ export default function MeetingPointPanel({ meetingPoint, location, onEmergencyP
 
   const accuracy = location.fix ? ` · ±${Math.round(location.fix.accuracyM)}\u00a0m` : '';
   const lines = meetingPoint
-    ? [describeWayTo(meetingPoint) + accuracy, formatCoordinates(meetingPoint)]
+    ? [formatDistanceStatus(meetingPoint) + accuracy, formatCoordinates(meetingPoint)]
     : [t('maps.noMeetingPointHint')];
 
   return (

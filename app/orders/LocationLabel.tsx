@@ -19,6 +19,6 @@ export default function LocationLabel({ locationName }: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },
+  row: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: spacing.xs },
   text: { flexShrink: 1 },
 });

@@ -19,7 +19,7 @@ export default function OrderActions({ order }: Props) {
   const navigation = useNavigation();
   const { width, fontScale } = useWindowDimensions();
   // With large text the bar has two lines, and a done order has no timer button.
-  const hasRoomForLabel =
+  const isLabelVisible =
     width / fontScale >= MIN_WIDTH_WITH_LABEL ||
     fontScale >= COMPACT_MAX_FONT_SCALE ||
     order.status === 'done';
@@ -31,8 +31,8 @@ export default function OrderActions({ order }: Props) {
   return (
     <>
       <TimerButton order={order} />
-      <View style={[styles.secondaryActions, hasRoomForLabel && styles.grow]}>
-        {hasRoomForLabel ? (
+      <View style={[styles.secondaryActions, isLabelVisible && styles.grow]}>
+        {isLabelVisible ? (
           <Button
             grow
             variant="secondary"

@@ -8,8 +8,10 @@ import Card from '@/components/Card';
 import ProgressBar from '@/components/ProgressBar';
 import Text from '@/components/Text';
 import Touchable from '@/components/Touchable';
+import { MAX_COMPOUND_FONT_SCALE } from '@/constants/orders';
 import { spacing } from '@/constants/theme';
 import { isOverdue } from '@/domain/orders';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useOrderFormat } from '@/hooks/useOrderFormat';
 import { useToday } from '@/hooks/useToday';
 import type { LocalOrder } from '@/types/orders';
@@ -30,13 +32,14 @@ export default function OrderCard({ order, action }: Props) {
   const navigation = useNavigation();
   const today = useToday();
   const { formatOrderNumber, formatDueDate } = useOrderFormat();
+  const isNarrow = useIsNarrow();
   const isLate = isOverdue(order, today);
 
   return (
     <Card tone={STATUS_APPEARANCE[order.status].tone} style={styles.card}>
       <Touchable
         onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}
-        style={styles.content}
+        style={[styles.content, !!action && styles.besideAction]}
       >
         <SplitRow>
           <Text variant="label" color="primary" tabular>
@@ -47,12 +50,16 @@ export default function OrderCard({ order, action }: Props) {
             <StatusPill status={order.status} />
           </ButtonRow>
         </SplitRow>
-        <Text variant="strong" numberOfLines={3}>
+        <Text variant="strong" numberOfLines={3} maxFontSizeMultiplier={MAX_COMPOUND_FONT_SCALE}>
           {order.title}
         </Text>
-        <SplitRow>
+        <SplitRow style={!isNarrow && styles.singleLine}>
           <LocationLabel locationName={order.locationName} />
-          <Text variant={isLate ? 'label' : 'small'} color={isLate ? 'error' : 'textSecondary'}>
+          <Text
+            variant={isLate ? 'label' : 'small'}
+            color={isLate ? 'error' : 'textSecondary'}
+            style={styles.dueDate}
+          >
             {formatDueDate(order, today)}
           </Text>
         </SplitRow>
@@ -77,8 +84,11 @@ export default function OrderCard({ order, action }: Props) {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: 0, padding: 0 },
   content: { flex: 1, gap: spacing.xs, paddingHorizontal: 14, paddingVertical: spacing.md },
+  besideAction: { paddingRight: spacing.sm },
+  singleLine: { flexWrap: 'nowrap', columnGap: spacing.xs },
+  dueDate: { flexShrink: 0 },
   pills: { flexShrink: 1, gap: spacing.xs },
   progress: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   bar: { flex: 1 },
-  action: { paddingRight: spacing.md },
+  action: { paddingRight: spacing.sm },
 });

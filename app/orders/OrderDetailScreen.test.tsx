@@ -28,6 +28,18 @@ test.each([
   expect(screen.getByText(text)).toBeOnTheScreen();
 });
 
+test('the overview omits a detail that is not set', async () => {
+  await openOrder({ species: null });
+
+  expect(screen.queryByText('Tree species')).toBeNull();
+});
+
+test('without a planned volume the overview still shows the volume done', async () => {
+  await openOrder({ plannedVolumeM3: null, doneVolumeM3: 45.5 });
+
+  expect(screen.getByText('45.5 m³')).toBeOnTheScreen();
+});
+
 test('a worker cannot reopen a done order', async () => {
   await openOrder({ status: 'done' });
 

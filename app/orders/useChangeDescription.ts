@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { formatCoordinates } from '@/domain/geometry';
 import { useFormat } from '@/hooks/useFormat';
 import { useOrderFormat } from '@/hooks/useOrderFormat';
 import type { OrderChanges } from '@/types/orders';
@@ -25,7 +26,7 @@ export function useChangeDescription(): (changes: OrderChanges) => string {
     plannedVolumeM3: (volume) => formatQuantity(volume, 'm3'),
     plannedAreaHa: (area) => formatQuantity(area, 'ha'),
     dueDate: (date) => formatDate(date),
-    meetingPoint: ({ lat, lng }) => `${lat.toFixed(5)}, ${lng.toFixed(5)}`,
+    meetingPoint: formatCoordinates,
     assigneeIds: (ids) => ids.map(getName).join(', '),
     status: (status) => t(`orders.status.${status}`),
     progressPct: (percent) => t('orders.percent', { percent }),

@@ -16,7 +16,7 @@ type PageProps = { photo: Photo; orderId: string | null; label: string };
 function PhotoPage({ photo, orderId, label }: PageProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { uri, hasFailed } = usePhotoUri(photo, orderId);
+  const { uri, hasFailed, retryLoad } = usePhotoUri(photo, orderId);
 
   if (uri) return <ZoomableImage uri={uri} label={label} />;
   if (!hasFailed) {
@@ -29,6 +29,7 @@ function PhotoPage({ photo, orderId, label }: PageProps) {
       icon="cloud-offline-outline"
       title={t('photos.notLoadedTitle')}
       hint={t('photos.notLoadedHint')}
+      action={{ label: t('common.retry'), icon: 'refresh', onPress: retryLoad }}
     />
   );
 }

@@ -136,8 +136,19 @@ describe('photos', () => {
     await pressButton('Library');
 
     await pressButton('Remove photo 1');
+    await pressButton('Remove');
 
     expect(await listUnsentFiles(phone)).toEqual([]);
+  });
+
+  test('a photo stays when its removal is cancelled', async () => {
+    const phone = await openForm();
+    await pressButton('Library');
+
+    await pressButton('Remove photo 1');
+    await pressButton('Cancel');
+
+    expect((await saveWithNote(phone)).photos).toHaveLength(1);
   });
 
   test('discarding the form deletes its photos', async () => {

@@ -84,3 +84,12 @@ test('a refused entry is edited in place and keeps its id and time', async () =>
     },
   ]);
 });
+
+test("an entry's location opens in the maps app", async () => {
+  const phone = createPhone([buildProgressEntry({ location: { lat: 51, lng: 9, accuracyM: 8 } })]);
+  await openTimeline(phone);
+
+  await pressButton('Navigate to where this was recorded');
+
+  expect(phone.adapters.linking.openUrl).toHaveBeenCalledWith('maps://?daddr=51.000000,9.000000');
+});

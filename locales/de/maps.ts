@@ -13,6 +13,7 @@ export default {
   navigate: 'Zum Treffpunkt navigieren',
   navigateShort: 'Route',
   noMapsApp: 'Auf diesem Handy gibt es keine Karten-App',
+  noSite: 'Auftrag nicht verortet',
   noMeetingPoint: 'Kein Treffpunkt',
   noMeetingPointHint: 'Vorarbeiter oder Büro können ihn festlegen.',
   arrived: 'Du bist da',

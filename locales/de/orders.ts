@@ -42,6 +42,9 @@ export default {
     'Du bist nicht mehr dafür eingeteilt. Deine ausstehenden Zeiten und Einträge werden trotzdem gesendet.',
   fieldSource: 'Vor Ort angelegt',
   ofPlanned: 'von {{planned}}',
+  details: 'Details',
+  doneVolume: 'Erledigte Menge',
+  doneArea: 'Erledigte Fläche',
   notSet: 'Keine Angabe',
   you: '{{name}} (du)',
   unknownColleague: 'Kollege',
@@ -64,7 +67,8 @@ export default {
   conflictTitle: 'Nicht übernommen',
   conflictMessage:
     'Jemand anderes hat den Auftrag vorher geändert. Deine Änderung war: {{changes}}',
-  dismissNotice: 'Hinweis schließen',
+  applyAgain: 'Erneut ändern',
+  dismissNotice: 'Schließen',
   sendFailed: 'Eine Änderung wurde nicht gesendet',
   orderChange: 'Auftragsänderung · {{title}}',
 

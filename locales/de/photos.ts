@@ -5,6 +5,8 @@ export default {
   library: 'Galerie',
   position: 'Foto {{number}} von {{total}}',
   remove: 'Foto {{number}} entfernen',
+  removeTitle: 'Dieses Foto entfernen?',
+  confirmRemove: 'Entfernen',
   previous: 'Vorheriges Foto',
   next: 'Nächstes Foto',
   zoomIn: 'Vergrößern',

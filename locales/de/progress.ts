@@ -28,6 +28,7 @@ export default {
   photos: 'Fotos · {{number}} von {{max}}',
 
   location: 'Standort',
+  navigate: 'Zum Ort des Eintrags navigieren',
   attachLocation: 'Standort anhängen',
   removeLocation: 'Standort entfernen',
   locationAttached: 'Standort angehängt',

@@ -11,6 +11,7 @@ export default {
   navigate: 'Navigate to meeting point',
   navigateShort: 'Navigate',
   noMapsApp: 'No maps app found on this phone',
+  noSite: 'Order not on the map',
   noMeetingPoint: 'No meeting point',
   noMeetingPointHint: 'The crew lead or the office can set one.',
   arrived: 'You are here',

@@ -40,6 +40,9 @@ export default {
     'You are no longer assigned to it. Your unsent hours and entries are still sent.',
   fieldSource: 'Created in the field',
   ofPlanned: 'of {{planned}}',
+  details: 'Details',
+  doneVolume: 'Volume done',
+  doneArea: 'Area done',
   notSet: 'Not set',
   you: '{{name}} (you)',
   unknownColleague: 'Colleague',
@@ -61,7 +64,8 @@ export default {
 
   conflictTitle: 'Your change was not applied',
   conflictMessage: 'Someone else changed this order first. Not applied: {{changes}}',
-  dismissNotice: 'Dismiss notice',
+  applyAgain: 'Apply again',
+  dismissNotice: 'Dismiss',
   sendFailed: 'A change has not been sent',
   orderChange: 'Order change · {{title}}',
 

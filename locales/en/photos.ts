@@ -3,6 +3,8 @@ export default {
   library: 'Library',
   position: 'Photo {{number}} of {{total}}',
   remove: 'Remove photo {{number}}',
+  removeTitle: 'Remove this photo?',
+  confirmRemove: 'Remove',
   previous: 'Previous photo',
   next: 'Next photo',
   zoomIn: 'Zoom in',

@@ -21,6 +21,7 @@ export default {
   photos: 'Photos · {{number}} of {{max}}',
 
   location: 'Location',
+  navigate: 'Navigate to where this was recorded',
   attachLocation: 'Attach location',
   removeLocation: 'Remove location',
   locationAttached: 'Location attached',

@@ -1,15 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import SplitRow from '@/app/orders/SplitRow';
 import { useCrewNames } from '@/app/orders/useCrewNames';
-import Button from '@/components/Button';
 import ButtonRow from '@/components/ButtonRow';
 import Card from '@/components/Card';
-import Text from '@/components/Text';
-import { spacing } from '@/constants/theme';
 import type { Order } from '@/types/models';
 
+import CardHeading from './CardHeading';
 import CrewMember from './CrewMember';
 
 type Props = { order: Order; onEdit?: () => void };
@@ -23,20 +19,11 @@ export default function CrewCard({ order, onEdit }: Props) {
 
   return (
     <Card>
-      <SplitRow>
-        <Text role="heading" variant="strong">
-          {t('orders.fields.assigneeIds')}
-        </Text>
-        {onEdit && (
-          <Button
-            variant="text"
-            label={t('common.edit')}
-            aria-label={t('orders.editCrew')}
-            onPress={onEdit}
-            style={styles.editButton}
-          />
-        )}
-      </SplitRow>
+      <CardHeading
+        title={t('orders.fields.assigneeIds')}
+        editLabel={t('orders.editCrew')}
+        onEdit={onEdit}
+      />
       <ButtonRow>
         {members.map(({ id, name }) => (
           <CrewMember key={id} userId={id} name={name} />
@@ -45,7 +32,3 @@ export default function CrewCard({ order, onEdit }: Props) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  editButton: { marginVertical: -spacing.md },
-});

@@ -5,58 +5,87 @@ import Card from '@/components/Card';
 import Divider from '@/components/Divider';
 import Pill from '@/components/Pill';
 import Text from '@/components/Text';
+import { MAX_COMPOUND_FONT_SCALE } from '@/constants/orders';
 import { spacing } from '@/constants/theme';
 import { isOverdue } from '@/domain/orders';
+import { getProgressMeasure } from '@/domain/progressPct';
 import { useFormat } from '@/hooks/useFormat';
 import { useOrderFormat } from '@/hooks/useOrderFormat';
 import { useToday } from '@/hooks/useToday';
 import type { Order } from '@/types/models';
 
-type Props = { order: Order };
-type DetailProps = { label: string; value: string | null; warning?: string };
+import CardHeading from './CardHeading';
 
-function Detail({ label, value, warning }: DetailProps) {
-  const { t } = useTranslation();
-  return (
-    <View accessible style={styles.detail}>
-      <Text variant="small" color="textSecondary">
-        {label}
-      </Text>
-      <Text variant={value ? 'strong' : 'body'} color={value ? 'text' : 'textSecondary'}>
-        {value || t('orders.notSet')}
-      </Text>
-      {!!warning && (
-        <Text variant="label" color="error">
-          {warning}
-        </Text>
-      )}
-    </View>
-  );
-}
+type Props = { order: Order; onEdit?: () => void };
 
-export default function DetailsCard({ order }: Props) {
+type Detail = { label: string; value: string; warning?: string };
+
+/** A longer value does not fit into half of the card. */
+const MAX_SHORT_VALUE_LENGTH = 18;
+
+const isLong = ({ value }: Detail) => value.length > MAX_SHORT_VALUE_LENGTH;
+
+/** The details that are set. Long ones come first, so that the others pair up without gaps. */
+function useDetails(order: Order): Detail[] {
   const { t } = useTranslation();
   const today = useToday();
   const { formatDate } = useFormat();
   const { formatQuantity, formatDueDate } = useOrderFormat();
-  const { plannedVolumeM3, plannedAreaHa } = order;
+  // The summary shows the planned volume, and the done quantity of this unit.
+  const summaryUnit = getProgressMeasure(order)?.unit;
+  const formatArea = (areaHa: number | null) => (areaHa ? formatQuantity(areaHa, 'ha') : '');
+  const hasDoneVolume = summaryUnit !== 'm3' && order.doneVolumeM3 > 0;
+
+  const details = [
+    { label: t('orders.fields.client'), value: order.client },
+    {
+      label: t('orders.fields.dueDate'),
+      value: formatDate(order.dueDate),
+      warning: isOverdue(order, today) ? formatDueDate(order, today) : undefined,
+    },
+    { label: t('orders.fields.species'), value: order.species ?? '' },
+    { label: t('orders.fields.plannedAreaHa'), value: formatArea(order.plannedAreaHa) },
+    {
+      label: t('orders.doneArea'),
+      value: summaryUnit === 'ha' ? '' : formatArea(order.doneAreaHa),
+    },
+    {
+      label: t('orders.doneVolume'),
+      value: hasDoneVolume ? formatQuantity(order.doneVolumeM3, 'm3') : '',
+    },
+  ].filter(({ value }) => value !== '');
+  return [...details.filter(isLong), ...details.filter((detail) => !isLong(detail))];
+}
+
+export default function DetailsCard({ order, onEdit }: Props) {
+  const { t } = useTranslation();
+  const details = useDetails(order);
 
   return (
     <Card style={styles.card}>
+      {onEdit && (
+        <CardHeading
+          title={t('orders.details')}
+          editLabel={t('orders.editOrder')}
+          onEdit={onEdit}
+        />
+      )}
       <View style={styles.details}>
-        <Detail label={t('orders.fields.client')} value={order.client} />
-        <Detail
-          label={t('orders.fields.dueDate')}
-          value={formatDate(order.dueDate)}
-          warning={isOverdue(order, today) ? formatDueDate(order, today) : undefined}
-        />
-        <Detail label={t('orders.fields.species')} value={order.species} />
-        <Detail
-          label={t('orders.fields.plannedAreaHa')}
-          value={plannedAreaHa ? formatQuantity(plannedAreaHa, 'ha') : null}
-        />
-        {/* A planned volume stands beside the progress bar. */}
-        {!plannedVolumeM3 && <Detail label={t('orders.fields.plannedVolumeM3')} value={null} />}
+        {details.map(({ label, value, warning }) => (
+          <View key={label} accessible style={styles.detail}>
+            <Text variant="small" color="textSecondary">
+              {label}
+            </Text>
+            <Text variant="strong" maxFontSizeMultiplier={MAX_COMPOUND_FONT_SCALE}>
+              {value}
+            </Text>
+            {!!warning && (
+              <Text variant="label" color="error">
+                {warning}
+              </Text>
+            )}
+          </View>
+        ))}
       </View>
       {!!order.description && (
         <>

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useChangeDescription } from '@/app/orders/useChangeDescription';
 import Banner from '@/components/Banner';
-import IconButton from '@/components/IconButton';
 import { useOutbox } from '@/hooks/useOutbox';
 import type { LocalOrder } from '@/types/orders';
+
+import ConflictNotice from './ConflictNotice';
 
 type Props = { order: LocalOrder };
 
@@ -13,8 +13,7 @@ type Props = { order: LocalOrder };
 export default function OrderNotices({ order }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { items, discard } = useOutbox();
-  const describeChanges = useChangeDescription();
+  const { items } = useOutbox();
   const notices = items
     .filter((item) => item.kind === 'order.update')
     .filter((item) => item.state === 'notice' && item.payload.orderId === order.id);
@@ -29,20 +28,8 @@ export default function OrderNotices({ order }: Props) {
           onPress={() => navigation.navigate('Sync')}
         />
       )}
-      {notices.map(({ id, payload }) => (
-        <Banner
-          key={id}
-          tone="warning"
-          title={t('orders.conflictTitle')}
-          message={t('orders.conflictMessage', { changes: describeChanges(payload.changes) })}
-          trailing={
-            <IconButton
-              icon="close"
-              label={t('orders.dismissNotice')}
-              onPress={() => discard(id)}
-            />
-          }
-        />
+      {notices.map((item) => (
+        <ConflictNotice key={item.id} order={order} item={item} />
       ))}
     </>
   );

@@ -1,10 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 
-import { spacing } from '@/constants/theme';
+import RefreshableScrollView from '@/components/RefreshableScrollView';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { useRefresh } from '@/hooks/useSync';
-import { useTheme } from '@/hooks/useTheme';
 import type { LocalOrder } from '@/types/orders';
 
 import CrewCard from './CrewCard';
@@ -17,30 +14,16 @@ type Props = { order: LocalOrder };
 export default function OverviewTab({ order }: Props) {
   const navigation = useNavigation();
   const isLead = useCurrentUser().role === 'lead';
-  const { colors } = useTheme();
-  const { isRefreshing, refresh } = useRefresh();
   const handleEdit = isLead
     ? () => navigation.navigate('EditOrder', { orderId: order.id })
     : undefined;
 
   return (
-    <ScrollView
-      contentContainerStyle={styles.content}
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          onRefresh={refresh}
-          tintColor={colors.accent}
-          colors={[colors.accent]}
-        />
-      }
-    >
+    <RefreshableScrollView>
       <OrderNotices order={order} />
-      <SummaryCard order={order} onEdit={handleEdit} />
-      <DetailsCard order={order} />
+      <SummaryCard order={order} />
+      <DetailsCard order={order} onEdit={handleEdit} />
       <CrewCard order={order} onEdit={handleEdit} />
-    </ScrollView>
+    </RefreshableScrollView>
   );
 }
-
-const styles = StyleSheet.create({ content: { gap: spacing.md, padding: spacing.lg } });

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import LocationLabel from '@/app/orders/LocationLabel';
 import SplitRow from '@/app/orders/SplitRow';
@@ -9,29 +9,25 @@ import SyncStatePill from '@/app/orders/SyncStatePill';
 import Button from '@/components/Button';
 import Card from '@/components/Card';
 import Divider from '@/components/Divider';
-import IconButton from '@/components/IconButton';
 import ProgressBar from '@/components/ProgressBar';
 import Text from '@/components/Text';
+import { MAX_COMPOUND_FONT_SCALE } from '@/constants/orders';
 import { spacing, touchTarget } from '@/constants/theme';
 import { getProgressMeasure } from '@/domain/progressPct';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useOrderFormat } from '@/hooks/useOrderFormat';
 import type { LocalOrder } from '@/types/orders';
 
 import ChangeStatusButton from './ChangeStatusButton';
 import ProgressPctSheet from './ProgressPctSheet';
 
-type Props = { order: LocalOrder; onEdit?: () => void };
+type Props = { order: LocalOrder };
 
-// A smaller title keeps German compounds such as Fichtendurchforstung on one line.
-const MIN_WIDTH_FOR_LARGE_TITLE = 360;
-const MAX_TITLE_FONT_SCALE = 1.5;
-
-export default function SummaryCard({ order, onEdit }: Props) {
+export default function SummaryCard({ order }: Props) {
   const { t } = useTranslation();
   const { formatQuantity } = useOrderFormat();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_WIDTH_FOR_LARGE_TITLE;
+  const isNarrow = useIsNarrow();
   const measure = getProgressMeasure(order);
   const percentText = t('orders.percent', { percent: order.progressPct });
 
@@ -40,24 +36,14 @@ export default function SummaryCard({ order, onEdit }: Props) {
       <Text
         role="heading"
         variant={isNarrow ? 'heading' : 'title'}
-        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_COMPOUND_FONT_SCALE}
       >
         {order.title}
       </Text>
-      <View style={styles.locationRow}>
-        <SplitRow style={styles.location}>
-          <LocationLabel locationName={order.locationName} />
-          <SyncStatePill syncState={order.syncState} />
-        </SplitRow>
-        {onEdit && (
-          <IconButton
-            icon="create-outline"
-            label={t('orders.editOrder')}
-            onPress={onEdit}
-            style={styles.editButton}
-          />
-        )}
-      </View>
+      <SplitRow>
+        <LocationLabel locationName={order.locationName} />
+        <SyncStatePill syncState={order.syncState} />
+      </SplitRow>
       <SplitRow style={styles.statusRow}>
         <View>
           <StatusPill status={order.status} />
@@ -99,9 +85,6 @@ export default function SummaryCard({ order, onEdit }: Props) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs },
-  locationRow: { flexDirection: 'row', alignItems: 'center' },
-  location: { flex: 1 },
-  editButton: { marginTop: -spacing.sm, marginBottom: -spacing.xs, marginRight: -spacing.md },
   statusRow: { minHeight: touchTarget.minimum },
   progressRow: { paddingVertical: spacing.xs },
   quantities: {
