@@ -14,7 +14,7 @@ const layers = [
   'locales',
   'types',
 ];
-const toolDirectories = ['e2e', 'scripts'];
+const toolDirectories = ['e2e', 'reliability', 'scripts'];
 
 const layerZones = layers.slice(1).map((layer, index) => ({
   target: layer,

@@ -16,7 +16,7 @@ function createUniqueKey(): string {
 }
 
 /** The ERP API with a new team. Unique keys keep each test's records apart in one database. */
-export async function createOffice({ apiUrl, erpKey }: TestEnvironment) {
+export async function createOffice({ apiUrl, erpKey }: Pick<TestEnvironment, 'apiUrl' | 'erpKey'>) {
   const erp = createApiClient(apiUrl, erpKey);
   const machineNames = new Set<string>();
 

@@ -12,15 +12,28 @@ export type Command = {
   directory?: string;
   /** Added to this process's environment. */
   environment?: Environment;
+  /** Runs the command as another user, which needs root. */
+  account?: { uid: number; gid: number };
 };
 export type CommandResult = { exitCode: number | null; stdout: string; stderr: string };
 export type LogWriter = (processName: string, line: string) => void;
-export type RunningProcess = { name: string; exited: Promise<unknown>; stop(): Promise<void> };
+export type RunningProcess = {
+  name: string;
+  exited: Promise<unknown>;
+  stop(signal?: NodeJS.Signals): Promise<void>;
+};
 
 const STOP_TIMEOUT_MS = 10_000;
 
-function spawnCommand({ executable, args, directory = rootDirectory, environment }: Command) {
+function spawnCommand({
+  executable,
+  args,
+  directory = rootDirectory,
+  environment,
+  account,
+}: Command) {
   const child = spawn(executable, args, {
+    ...account,
     cwd: directory,
     env: { ...process.env, ...environment },
     stdio: ['ignore', 'pipe', 'pipe'],
@@ -61,8 +74,8 @@ export function startProcess(name: string, command: Command, writeLog: LogWriter
   // A command that cannot start counts as one that exited.
   const exited = once(child, 'exit').catch((error: Error) => writeLog(name, error.message));
 
-  async function stop(): Promise<void> {
-    child.kill();
+  async function stop(signal?: NodeJS.Signals): Promise<void> {
+    child.kill(signal);
     const killTimer = setTimeout(() => child.kill('SIGKILL'), STOP_TIMEOUT_MS);
     await exited;
     clearTimeout(killTimer);
