@@ -7,11 +7,13 @@ from enum import StrEnum
 from functools import cache
 from typing import Any
 
+from pydantic_core import from_json
 from sqlalchemy import (
     URL,
     ColumnElement,
     DateTime,
     Enum,
+    Executable,
     MetaData,
     Numeric,
     SQLColumnExpression,
@@ -73,6 +75,19 @@ def match_any(column: SQLColumnExpression[Any], values: Iterable[Any]) -> Column
     return column == any_(array)
 
 
+async def read_rows(
+    session: AsyncSession, statement: Executable, **parameters: Any
+) -> list[dict[str, Any]]:
+    """Return the rows as dicts, without flushing `session`.
+
+    A schema validates a dict several times faster than an ORM object, so long lists use this.
+    """
+    connection = await session.connection()
+    result = await connection.execute(statement, parameters)
+    names = list(result.keys())
+    return [dict(zip(names, row, strict=True)) for row in result.all()]
+
+
 def build_driver_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
@@ -91,6 +106,7 @@ def create_engine() -> AsyncEngine:
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
         pool_pre_ping=True,
+        json_deserializer=from_json,
         # Parameters include password hashes and message texts, and errors are logged.
         hide_parameters=True,
         connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": SESSION_OPTIONS},

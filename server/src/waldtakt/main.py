@@ -1,5 +1,6 @@
 """The ASGI application: `uvicorn --factory waldtakt.main:create_app`."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -58,7 +59,9 @@ ROUTERS = (
 
 
 @asynccontextmanager
-async def close_connections_on_shutdown(_api: FastAPI) -> AsyncIterator[None]:
+async def manage_process(_api: FastAPI) -> AsyncIterator[None]:
+    # A full garbage collection would otherwise pause all sockets to scan the loaded modules.
+    gc.freeze()
     yield
     await get_engine().dispose()
     await get_redis().aclose()
@@ -69,7 +72,7 @@ def create_api() -> FastAPI:
     api = FastAPI(
         title="Waldtakt",
         version=version("waldtakt"),
-        lifespan=close_connections_on_shutdown,
+        lifespan=manage_process,
         max_body_size=MAX_BODY_BYTES,
         responses={"default": {"model": ErrorResponse, "description": "Error"}},
         generate_unique_id_function=lambda route: route.name,

@@ -157,3 +157,12 @@ async def test_reactivation_does_not_restore_a_revoked_session(client, user, tok
     await save(user)
 
     assert_error(await post_refresh(client, tokens.refresh_token), 401, "unauthorized")
+
+
+async def test_token_that_was_accepted_before_its_expiry_is_refused_after_it(client, monkeypatch):
+    headers = await sign_in(await create_user())
+    (await client.get("/me", headers=headers)).raise_for_status()
+    later = get_current_time() + timedelta(minutes=16)
+    monkeypatch.setattr("waldtakt.accounts.tokens.get_current_time", lambda: later)
+
+    assert_error(await client.get("/me", headers=headers), 401, "unauthorized")

@@ -1,4 +1,6 @@
 import asyncio
+from datetime import UTC, datetime
+from decimal import Decimal
 
 import pytest
 from sqlalchemy import update
@@ -6,9 +8,21 @@ from sqlalchemy import update
 from tests.assertions import assert_error, get_ids
 from tests.factories import create_lead, create_order, create_user, reload, sign_in
 from tests.orders.requests import get_delta, patch_order
+from waldtakt.orders import schemas
 from waldtakt.orders.models import Order
 from waldtakt.orders.service import touch_orders
 from waldtakt.transactions import begin_transaction
+
+UPDATED_AT = datetime(2027, 1, 11, 17, 5, 9, 120_000, UTC)
+FILLED_FIELDS = {
+    "description": 'Nur "markierte" Bäume\nfällen \\ 🌲',
+    "location_name": "Burgwald",
+    "species": "Fichte",
+    "planned_volume_m3": Decimal("1250.5"),
+    "planned_area_ha": Decimal("0.0001"),
+    "meeting_point": {"lat": 50.834371, "lng": 8.679626},
+    "boundary": {"type": "Polygon", "coordinates": [[[8, 50], [9.5, 50], [9, 51], [8, 50]]]},
+}
 
 
 @pytest.fixture
@@ -159,3 +173,12 @@ async def test_statement_count_is_independent_of_the_order_count(client, sql_sta
         statement_counts.add(len(sql_statements))
 
     assert len(statement_counts) == 1
+
+
+@pytest.mark.parametrize("fields", [{}, FILLED_FIELDS], ids=["empty", "filled"])
+async def test_listed_order_equals_its_serialised_schema(client, worker, fields):
+    order = await reload(await create_order(worker, updated_at=UPDATED_AT, **fields))
+
+    delta = await get_delta(client, worker)
+
+    assert delta["orders"] == [schemas.Order.model_validate(order).model_dump(mode="json")]

@@ -5,6 +5,7 @@ from waldtakt.accounts import schemas, service, sessions
 from waldtakt.accounts.dependencies import AuthenticatedUser
 from waldtakt.accounts.models import Machine, User
 from waldtakt.accounts.rate_limits import limit_sign_in
+from waldtakt.database import read_rows
 from waldtakt.schemas import EmptyResponse
 from waldtakt.transactions import RequestSession
 
@@ -12,6 +13,7 @@ router = APIRouter(tags=["accounts"])
 
 # Built once, because its aliases take longer to construct than the query takes to run.
 COLLEAGUES_QUERY = service.select_colleagues(bindparam("user_id")).order_by(User.display_name)
+MACHINES_QUERY = select(Machine).order_by(Machine.name)
 
 
 @router.post("/auth/login")
@@ -64,5 +66,5 @@ async def list_colleagues(
 
 @router.get("/machines")
 async def list_machines(session: RequestSession, _user: AuthenticatedUser) -> list[schemas.Machine]:
-    machines = await session.scalars(select(Machine).order_by(Machine.name))
+    machines = await read_rows(session, MACHINES_QUERY)
     return [schemas.Machine.model_validate(machine) for machine in machines]

@@ -1,10 +1,10 @@
 """The conversation list, and the start of a direct conversation."""
 
-from operator import attrgetter
+from operator import itemgetter
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, bindparam, func, select
+from sqlalchemy import bindparam, case, func, select
 from sqlalchemy.dialects.postgresql import JSON, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
@@ -13,8 +13,9 @@ from waldtakt.accounts.models import Team, User
 from waldtakt.accounts.service import select_colleagues
 from waldtakt.chat import schemas
 from waldtakt.chat.membership import IS_MEMBER, select_per_member
-from waldtakt.chat.messages import serialize_message
+from waldtakt.chat.messages import MESSAGE_QUERY
 from waldtakt.chat.models import Conversation, ConversationKind, Message, ReadCursor
+from waldtakt.database import read_rows
 from waldtakt.errors import ApiError, ErrorCode
 from waldtakt.orders.models import Order, OrderStatus
 from waldtakt.realtime import announce_change
@@ -51,22 +52,23 @@ CONVERSATION_STATES = (
 own_cursor = aliased(ReadCursor)
 own_message = aliased(Message)
 read_sequence_number = func.coalesce(own_cursor.sequence_number, 0)
-# Numbers are gapless, so a subtraction replaces counting the unread messages one by one.
-unread_count = (
-    Conversation.last_sequence_number
-    - read_sequence_number
-    - select(func.count())
-    .where(
-        own_message.sender_id == bindparam("user_id"),
-        own_message.conversation_id == Conversation.id,
-        own_message.sequence_number > read_sequence_number,
-    )
-    .scalar_subquery()
+own_unread_count = select(func.count()).where(
+    own_message.sender_id == bindparam("user_id"),
+    own_message.conversation_id == Conversation.id,
+    own_message.sequence_number > read_sequence_number,
 )
+# Numbers are gapless, so a subtraction replaces counting the unread messages one by one.
+count_after_cursor = Conversation.last_sequence_number - read_sequence_number
+unread_count = case(
+    (count_after_cursor > 0, count_after_cursor - own_unread_count.scalar_subquery()), else_=0
+)
+
+last_message = MESSAGE_QUERY.subquery()
 
 CONVERSATIONS_QUERY = (
     CONVERSATION_STATES.add_columns(
-        Message, User.display_name.label("sender_name"), unread_count.label("unread_count")
+        func.to_json(last_message.table_valued(), type_=JSON).label("last_message"),
+        unread_count.label("unread_count"),
     )
     .outerjoin(
         own_cursor,
@@ -74,44 +76,39 @@ CONVERSATIONS_QUERY = (
         & (own_cursor.user_id == bindparam("user_id")),
     )
     .outerjoin(
-        Message,
-        (Message.conversation_id == Conversation.id)
-        & (Message.sequence_number == Conversation.last_sequence_number),
+        last_message,
+        (last_message.c.conversation_id == Conversation.id)
+        & (last_message.c.sequence_number == Conversation.last_sequence_number),
     )
-    .outerjoin(User, User.id == Message.sender_id)
-    .order_by(Message.sent_at.desc().nulls_last(), Conversation.id)
+    .order_by(last_message.c.sent_at.desc().nulls_last(), Conversation.id)
 )
 DIRECT_CONVERSATION_QUERY = CONVERSATIONS_QUERY.where(
     Conversation.first_user_id == bindparam("first_user_id"),
     Conversation.second_user_id == bindparam("second_user_id"),
 )
+COLLEAGUE_QUERY = select_colleagues(bindparam("user_id")).where(
+    User.id == bindparam("other_user_id")
+)
 
 
-def serialize_conversation(row: Row[*tuple[Any, ...]], user_id: UUID) -> schemas.Conversation:
+def serialize_conversation(row: dict[str, Any], user_id: UUID) -> schemas.Conversation:
     members = [
-        schemas.ConversationMember(
-            user_id=member_id, display_name=name, active=active, read_sequence_number=cursor
-        )
-        for member_id, name, active, cursor in row.members
+        {"user_id": member_id, "display_name": name, "active": active, "read_sequence_number": read}
+        for member_id, name, active, read in sorted(row["members"], key=itemgetter(1))
     ]
-    members.sort(key=attrgetter("display_name"))
-    other_names = (member.display_name for member in members if member.user_id != user_id)
-    last_message = serialize_message(row.Message, row.sender_name) if row.Message else None
-    return schemas.Conversation(
-        id=row.id,
-        kind=row.kind,
-        order_id=row.id if row.kind == ConversationKind.ORDER else None,
-        title=next(other_names) if row.kind == ConversationKind.DIRECT else row.title,
-        member_ids=[member.user_id for member in members],
-        members=members,
-        last_message=last_message,
-        last_message_at=last_message.sent_at if last_message else None,
-        unread_count=row.unread_count,
-    )
+    other_names = (each["display_name"] for each in members if each["user_id"] != str(user_id))
+    derived_fields = {
+        "order_id": row["id"] if row["kind"] == ConversationKind.ORDER else None,
+        "title": next(other_names) if row["kind"] == ConversationKind.DIRECT else row["title"],
+        "member_ids": [member["user_id"] for member in members],
+        "members": members,
+        "last_message_at": row["last_message"] and row["last_message"]["sent_at"],
+    }
+    return schemas.Conversation.model_validate(row | derived_fields)
 
 
 async def list_conversations(session: AsyncSession, user_id: UUID) -> list[schemas.Conversation]:
-    rows = await session.execute(CONVERSATIONS_QUERY, {"user_id": user_id})
+    rows = await read_rows(session, CONVERSATIONS_QUERY, user_id=user_id)
     return [serialize_conversation(row, user_id) for row in rows]
 
 
@@ -121,7 +118,7 @@ async def open_direct_conversation(
     """Return the pair's conversation. A new one requires that they are colleagues."""
     first_user_id, second_user_id = sorted([user_id, other_user_id])
     pair = {"first_user_id": first_user_id, "second_user_id": second_user_id}
-    if await session.scalar(select_colleagues(user_id).where(User.id == other_user_id)):
+    if await session.scalar(COLLEAGUE_QUERY, {"user_id": user_id, "other_user_id": other_user_id}):
         created_id = await session.scalar(
             insert(Conversation)
             .values(kind=ConversationKind.DIRECT, **pair)
@@ -130,7 +127,7 @@ async def open_direct_conversation(
         )
         if created_id:
             announce_change(session, "conversations", pair.values(), created_id)
-    row = (await session.execute(DIRECT_CONVERSATION_QUERY, {"user_id": user_id, **pair})).first()
-    if row is None:
+    rows = await read_rows(session, DIRECT_CONVERSATION_QUERY, user_id=user_id, **pair)
+    if not rows:
         raise ApiError(ErrorCode.NOT_FOUND, f"User {other_user_id} is not a colleague.")
-    return serialize_conversation(row, user_id)
+    return serialize_conversation(rows[0], user_id)

@@ -39,6 +39,8 @@ def run_server(
         access_log=access_log,
         server_header=False,
         ws_max_size=MAX_SOCKET_MESSAGE_BYTES,
+        # Events are a few hundred bytes, and a compressor costs memory for each socket.
+        ws_per_message_deflate=False,
         timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
     )

@@ -1,22 +1,23 @@
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
 
 from waldtakt.accounts.dependencies import AuthenticatedUser, LockedUser
 from waldtakt.change_cursor import Cursor
 from waldtakt.errors import ErrorResponse
-from waldtakt.orders import field_writes, schemas, service
+from waldtakt.orders import delta, field_writes, schemas
 from waldtakt.transactions import RequestSession
 
 router = APIRouter(tags=["orders"])
 
 
-@router.get("/orders")
+@router.get("/orders", response_model=schemas.OrderDelta)
 async def list_orders(
     session: RequestSession, user: AuthenticatedUser, since: Cursor | None = None
-) -> schemas.OrderDelta:
+) -> Response:
     """List the assigned orders; with `since`, only what changed after that cursor."""
-    return await service.read_order_delta(session, user, since)
+    content = await delta.read_delta_json(session, user, since)
+    return Response(content, media_type="application/json")
 
 
 @router.post("/orders")

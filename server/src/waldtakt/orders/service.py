@@ -1,42 +1,16 @@
-"""The delta read, and the changes that work on an order causes. None of them changes `rev`."""
+"""The changes that work on an order causes. None of them changes `rev`."""
 
 from collections.abc import Iterable
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import Update, select, update
+from sqlalchemy import Update, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from waldtakt.accounts.models import User
-from waldtakt.change_cursor import is_from_later_state, match_changes_since, read_cursor
 from waldtakt.database import get_current_time, match_any
-from waldtakt.orders import schemas
 from waldtakt.orders.edits import lock_orders, update_progress_pct
-from waldtakt.orders.models import Assignment, Order, OrderStatus
-from waldtakt.orders.visibility import select_assigned_order_ids, select_ever_assigned_order_ids
+from waldtakt.orders.models import Order, OrderStatus
 from waldtakt.realtime import announce_change
-
-
-async def read_order_delta(
-    session: AsyncSession, user: User, since: str | None
-) -> schemas.OrderDelta:
-    cursor = await read_cursor(session)
-    query = select(Order).where(Order.id.in_(select_assigned_order_ids(user.id)))
-    removed_order_ids: list[UUID] = []
-    if since is not None and not is_from_later_state(since, cursor):
-        query = query.where(match_changes_since(Order.change_xid, since))
-        removed_order_ids += await session.scalars(
-            select_ever_assigned_order_ids(user.id).where(
-                Assignment.ended_at.is_not(None), match_changes_since(Assignment.change_xid, since)
-            )
-        )
-    orders = await session.scalars(query.order_by(Order.due_date, Order.number))
-    user.last_synced_at = get_current_time()
-    return schemas.OrderDelta(
-        orders=[schemas.Order.model_validate(order) for order in orders],
-        removed_order_ids=removed_order_ids,
-        cursor=cursor,
-    )
 
 
 async def update_and_announce(session: AsyncSession, statement: Update) -> None:

@@ -4,10 +4,10 @@ from collections.abc import Iterable
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam, select
+from sqlalchemy import ARRAY, Select, Uuid, any_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from waldtakt.database import match_any
+from waldtakt.database import read_rows
 from waldtakt.orders.models import Order
 from waldtakt.timesheets import schemas
 from waldtakt.timesheets.models import TimeEntry, TimeEntryStatus
@@ -41,6 +41,10 @@ ENTRY_QUERY = (
     .order_by(TimeEntry.start)
 )
 OWN_ENTRY_QUERY = ENTRY_QUERY.where(TimeEntry.user_id == bindparam("user_id"))
+NAMED_ENTRIES_QUERY = ENTRY_QUERY.where(
+    TimeEntry.id == any_(bindparam("entry_ids", type_=ARRAY(Uuid)))
+)
+OWN_NAMED_ENTRIES_QUERY = NAMED_ENTRIES_QUERY.where(TimeEntry.user_id == bindparam("user_id"))
 WEEK_QUERY = OWN_ENTRY_QUERY.where(IS_FINISHED, IS_IN_WEEK)
 RUNNING_QUERY = OWN_ENTRY_QUERY.where(IS_RUNNING)
 RETURNED_QUERY = OWN_ENTRY_QUERY.where(IS_FINISHED, TimeEntry.status == TimeEntryStatus.RETURNED)
@@ -54,8 +58,8 @@ def build_week_parameters(week: str) -> dict[str, Any]:
 async def read_entries(
     session: AsyncSession, query: Select[*tuple[Any, ...]], **parameters: Any
 ) -> list[schemas.TimeEntry]:
-    rows = await session.execute(query, parameters)
-    return [schemas.TimeEntry.model_validate(row._asdict()) for row in rows]
+    rows = await read_rows(session, query, **parameters)
+    return [schemas.TimeEntry.model_validate(row) for row in rows]
 
 
 async def read_week(session: AsyncSession, user_id: UUID, week: str) -> list[schemas.TimeEntry]:
@@ -75,8 +79,9 @@ async def read_own_entries(
     session: AsyncSession, user_id: UUID, entry_ids: Iterable[UUID]
 ) -> list[schemas.TimeEntry]:
     """Read the result of a write, which includes deleted entries and omits unknown ids."""
-    query = OWN_ENTRY_QUERY.where(match_any(TimeEntry.id, entry_ids))
-    return await read_entries(session, query, user_id=user_id)
+    return await read_entries(
+        session, OWN_NAMED_ENTRIES_QUERY, user_id=user_id, entry_ids=list(entry_ids)
+    )
 
 
 async def read_own_entry(session: AsyncSession, user_id: UUID, entry_id: UUID) -> schemas.TimeEntry:
@@ -88,4 +93,4 @@ async def read_entries_by_id(
     session: AsyncSession, entry_ids: Iterable[UUID]
 ) -> list[schemas.TimeEntry]:
     """Read the result of a review, which has already checked who may see the entries."""
-    return await read_entries(session, ENTRY_QUERY.where(match_any(TimeEntry.id, entry_ids)))
+    return await read_entries(session, NAMED_ENTRIES_QUERY, entry_ids=list(entry_ids))

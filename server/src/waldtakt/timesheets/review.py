@@ -5,7 +5,7 @@ from collections.abc import Collection, Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, select, update
+from sqlalchemy import ColumnElement, bindparam, select, true, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waldtakt.accounts.models import Role, User
@@ -33,6 +33,18 @@ PREVIOUS_WORK_END = (
     .order_by(TimeEntry.start.desc())
     .limit(1)
     .scalar_subquery()
+)
+is_reviewed_member = (User.team_id == bindparam("team_id")) & (User.id != bindparam("lead_id"))
+MEMBERS_QUERY = (
+    select(User, PREVIOUS_WORK_END).where(is_reviewed_member).order_by(User.display_name)
+)
+# Given a plain join, PostgreSQL reads the whole company's week instead of each member's.
+member_week = ENTRY_QUERY.where(TimeEntry.user_id == User.id, IS_FINISHED, IS_IN_WEEK).lateral()
+TEAM_WEEK_QUERY = (
+    select(member_week)
+    .join_from(User, member_week, true())
+    .where(is_reviewed_member)
+    .order_by(member_week.c.start)
 )
 
 
@@ -153,18 +165,11 @@ async def read_team_time(
     session: AsyncSession, lead: User, week: str
 ) -> list[schemas.TeamMemberTime]:
     """List the other team members; a deactivated one only for a week with entries."""
-    parameters = build_week_parameters(week)
-    is_reviewed_member = (User.team_id == lead.team_id) & (User.id != lead.id)
-    query = ENTRY_QUERY.where(
-        TimeEntry.user_id.in_(select(User.id).where(is_reviewed_member)), IS_FINISHED, IS_IN_WEEK
-    )
+    parameters = {"team_id": lead.team_id, "lead_id": lead.id, **build_week_parameters(week)}
     entries_by_user_id = defaultdict(list)
-    for entry in await read_entries(session, query, **parameters):
+    for entry in await read_entries(session, TEAM_WEEK_QUERY, **parameters):
         entries_by_user_id[entry.user_id].append(entry)
-    members = await session.execute(
-        select(User, PREVIOUS_WORK_END).where(is_reviewed_member).order_by(User.display_name),
-        parameters,
-    )
+    members = await session.execute(MEMBERS_QUERY, parameters)
     return [
         schemas.TeamMemberTime(
             user=Colleague.model_validate(member),

@@ -36,7 +36,8 @@ ERROR_BY_CONSTRAINT = {
     "fk_time_entries_machine_id": (ErrorCode.NOT_FOUND, "machineId was not found."),
 }
 
-# Creating an entry is the most frequent write, so its two statements are built once.
+# Creating an entry is the most frequent write, so its two statements are built once and bypass
+# the ORM session.
 CREATION_CHECK_QUERY = select(
     Order.number,
     Order.title,
@@ -81,8 +82,9 @@ async def book_on_order(session: AsyncSession, user: User, order_id: UUID) -> No
 async def create_entry(
     session: AsyncSession, user: User, body: schemas.TimeEntryCreate
 ) -> schemas.TimeEntry:
+    connection = await session.connection()
     parameters = {"entry_id": body.id, "order_id": body.order_id, "user_id": user.id}
-    order = (await session.execute(CREATION_CHECK_QUERY, parameters)).first()
+    order = (await connection.execute(CREATION_CHECK_QUERY, parameters)).first()
     if order is None or order.is_id_in_use:
         if replayed_entries := await read_own_entries(session, user.id, [body.id]):
             return replayed_entries[0]
@@ -96,7 +98,7 @@ async def create_entry(
         "changed_by": Actor.from_user(user).identifier,
     }
     with translate_constraint_violations(ERROR_BY_CONSTRAINT):
-        row = (await session.execute(INSERT_STATEMENT, values)).one()
+        row = (await connection.execute(INSERT_STATEMENT, values)).one()
     if order.status == OrderStatus.OPEN:
         await start_order(session, body.order_id)
     announce_change(session, "timeEntries", [user.id], body.id)
