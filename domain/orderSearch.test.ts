@@ -38,3 +38,9 @@ test('every word of the query must match, in any order', () => {
 test('an unrelated query matches nothing', () => {
   expect(searchTitles('Windwurf')).toEqual([]);
 });
+
+test('"ss" matches "ß" in any case', () => {
+  const order = { number: '1', title: 'Fuß des Hangs' };
+
+  expect(createOrderSearch([order])('FUSS')).toEqual([order]);
+});
