@@ -56,6 +56,20 @@ test('a refused deletion leaves the entry visible as failed', () => {
   expect(entries).toMatchObject([{ syncState: 'failed', refusedItemId: 'refused-item' }]);
 });
 
+test.each([{ action: 'delete' }, { action: 'update', changes: { breakMin: 60 } }])(
+  'a refused $action leaves the minutes of an entry that was submitted elsewhere',
+  (change) => {
+    const entry = buildTimeEntry();
+
+    const entries = applyTimeChanges(
+      [{ ...entry, status: 'submitted' }],
+      [createRefused({ ...change, entry })],
+    );
+
+    expect(entries).toMatchObject([{ durationMin: 240, status: 'submitted', syncState: 'synced' }]);
+  },
+);
+
 describe('a timer', () => {
   test('that was started and stopped offline is one entry', () => {
     const timer = buildTimer();

@@ -64,6 +64,9 @@ function getChangedEntries(
   }
 
   const entry = entries.get(change.entry.id) ?? change.entry;
+  // Another device submitted the entry first, so its stored minutes still count.
+  if (isRefused && !isEditable(entry) && change.action !== 'split') return [];
+
   switch (change.action) {
     case 'create':
       return [entry];
