@@ -1,6 +1,14 @@
+import { NativeModules } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
+
+// The preset ends each native animation with a timer, after which the tab view sets state at an
+// arbitrary point of the test, outside `act`.
+NativeModules.NativeAnimatedModule.startAnimatingNode = jest.fn();
+
+// The test renderer has no native views, and the sheet warns when its scroll view has no handle.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
 
 jest.mock(
   'react-native-safe-area-context',
