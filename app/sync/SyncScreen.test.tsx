@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { createErrorResponse } from '@/dev/testing/adapters/stubServer';
 import { buildUser } from '@/dev/testing/factories/accounts';
+import { buildInstant, buildTimer } from '@/dev/testing/factories/time';
 import { fillField, pressButton } from '@/dev/testing/interactions';
 import { createTestPhone } from '@/dev/testing/phone';
 import { renderApp } from '@/dev/testing/renderApp';
@@ -136,6 +137,37 @@ describe('a refused item', () => {
     await pressButton('Cancel');
 
     expect(screen.getByText('Contact 1')).toBeOnTheScreen();
+  });
+});
+
+describe('discarding a refused timer start', () => {
+  async function openDiscardDialog() {
+    const phone = createTestPhone();
+    const { outbox, sync } = await phone.signIn();
+    const entry = buildTimer();
+    const changes = { start: entry.start, end: buildInstant('12:00'), breakMin: 0 };
+    phone.server.on('POST /time-entries', () => createErrorResponse(409, 'timer_already_running'));
+    await outbox.enqueue('time.change', { action: 'create', entry });
+    await outbox.enqueue('time.change', { action: 'stop', entry, changes });
+    await sync.run();
+    await renderApp(phone);
+    await pressButton('Pending 2');
+    await pressButton('Discard');
+    return phone;
+  }
+
+  it('first lists the stop that depends on it, with its hours', async () => {
+    await openDiscardDialog();
+
+    expect(screen.getByText(/^Timer stop · .* · 08:00–12:00 · 4:00\sh/)).toBeOnTheScreen();
+  });
+
+  it('removes both items', async () => {
+    const phone = await openDiscardDialog();
+
+    await pressButton('Discard');
+
+    expect(phone.getUser().outbox.store.getState().items).toEqual([]);
   });
 });
 
