@@ -3,29 +3,15 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 
 import { authScreens } from '@/app/auth/screens';
-import { chatScreens } from '@/app/chat/screens';
-import { mapScreens } from '@/app/maps/screens';
-import { orderScreens } from '@/app/orders/screens';
-import { accountScreens } from '@/app/profile/screens';
-import { timeScreens } from '@/app/time/screens';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useServices } from '@/hooks/useServices';
 import { useSession } from '@/hooks/useSession';
 import { useTheme } from '@/hooks/useTheme';
 
-import TabNavigator from './TabNavigator';
+import { signedInScreens } from './screens';
 
 const Stack = createNativeStackNavigator();
-
-const signedInScreens = {
-  Tabs: TabNavigator,
-  ...orderScreens,
-  ...timeScreens,
-  ...mapScreens,
-  ...chatScreens,
-  ...accountScreens,
-};
 
 export default function RootNavigator() {
   const { isSignedIn } = useSession();
