@@ -16,6 +16,7 @@ import {
   type TimeValues,
   validateTimeValues,
 } from '@/domain/timeEntries';
+import type { ErrorCode } from '@/types/models';
 
 const timeFormShape = z.object({
   date: z.string(),
@@ -43,7 +44,7 @@ export type TimeFormContext = {
   others: readonly Interval[];
 };
 
-type TimeFormIssue = { field: keyof TimeForm; code: TimeFormErrorCode };
+export type TimeFormIssue = { field: keyof TimeForm; code: TimeFormErrorCode };
 type ResolvedTimeForm =
   { values: TimeValues; issue?: never } | { values?: never; issue: TimeFormIssue };
 
@@ -148,6 +149,13 @@ const FIELD_BY_RULE: Record<TimeRuleCode, keyof TimeForm> = {
   time_entry_too_long: 'endTime',
   time_entry_overlap: 'endTime',
 };
+
+/** Undefined unless `code` names a time rule. */
+export function findRuleIssue(code: ErrorCode | null): TimeFormIssue | undefined {
+  if (code === null || !(code in FIELD_BY_RULE)) return undefined;
+  const rule = code as TimeRuleCode;
+  return { field: FIELD_BY_RULE[rule], code: rule };
+}
 
 /** Parses the form into `TimeValues`. Each issue's message is a `TimeFormErrorCode`. */
 export function createTimeFormSchema(context: TimeFormContext) {

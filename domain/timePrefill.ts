@@ -15,10 +15,10 @@ import { findOverlaps, type Interval, type TimeValues } from '@/domain/timeEntri
 import { type TimeForm, toTimeForm } from '@/domain/timeForm';
 import type { WorkingDay } from '@/domain/timeTotals';
 
-type Days = readonly WorkingDay<TimeValues>[];
+export type Days = readonly WorkingDay<TimeValues>[];
 
 /** The unfinished orders and active machines. Nothing else is proposed. */
-type Choices = { orderIds: readonly string[]; machineIds: readonly string[] };
+export type Choices = { orderIds: readonly string[]; machineIds: readonly string[] };
 
 /** Today in the current week; in another week, the day after its last booked day. */
 export function proposeDate(week: Week, today: LocalDate, days: Days): LocalDate {

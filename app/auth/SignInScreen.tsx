@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
@@ -22,10 +22,13 @@ import EmailField from './EmailField';
 import { createSignInSchema } from './schemas';
 
 const END_REASON_CODES = { inactive: 'inactive', expired: 'unauthorized' } as const;
+/** Below this window height, the full-size logo pushes the form's last line off the screen. */
+const MIN_FULL_LOGO_HEIGHT = 700;
 
 export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isShort = useWindowDimensions().height < MIN_FULL_LOGO_HEIGHT;
   const { signIn, endReason } = useSession();
   const { getCodeMessage } = useErrorMessage();
   const { control, formState, handleSubmit, getValues, setError, setFocus } = useForm({
@@ -58,9 +61,9 @@ export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         contentContainerStyle={styles.content}
       >
         <View style={styles.form}>
-          <View style={styles.brand}>
+          <View style={[styles.brand, isShort && styles.shortBrand]}>
             <View style={styles.logoPanel}>
-              <Logo size={84} />
+              <Logo size={isShort ? 56 : 84} />
             </View>
             <Text
               role="heading"
@@ -117,6 +120,7 @@ const useStyles = createStyles(({ colors, shadows }) => ({
   },
   form: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
   brand: { alignItems: 'center', gap: spacing.xs, marginBottom: spacing.lg },
+  shortBrand: { marginBottom: 0 },
   logoPanel: {
     marginBottom: spacing.md,
     padding: 14,

@@ -37,5 +37,5 @@ export default function UnreadTile({ style }: Props) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.md },
+  tile: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
 });

@@ -6,10 +6,12 @@ import TeamTimeLink from '@/app/time-review/TeamTimeLink';
 import BookedTodayTile from '@/app/time/BookedTodayTile';
 import ReturnedEntriesBanner from '@/app/time/ReturnedEntriesBanner';
 import TimerCard from '@/app/time/TimerCard';
+import UnsubmittedWeekBanner from '@/app/time/UnsubmittedWeekBanner';
 import OtherUsersItemsBanner from '@/components/OtherUsersItemsBanner';
 import Screen from '@/components/Screen';
 import { spacing } from '@/constants/theme';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useRefresh } from '@/hooks/useSync';
 
 import Greeting from './Greeting';
@@ -25,6 +27,7 @@ export default function DashboardScreen() {
   const { role } = useCurrentUser();
   const { width, fontScale } = useWindowDimensions();
   const hasTileColumns = width >= MIN_TILE_COLUMNS_WIDTH * fontScale;
+  const tileStyle = useIsNarrow() && hasTileColumns && styles.narrowTile;
 
   return (
     <Screen title={t('common.tabs.dashboard')} onRefresh={refresh}>
@@ -33,9 +36,10 @@ export default function DashboardScreen() {
       <ReturnedEntriesBanner />
       <TimerCard />
       <View style={[styles.tiles, hasTileColumns && styles.tileColumns]}>
-        <BookedTodayTile style={styles.bookedTile} />
-        <UnreadTile style={styles.unreadTile} />
+        <BookedTodayTile style={[styles.bookedTile, tileStyle]} />
+        <UnreadTile style={[styles.unreadTile, tileStyle]} />
       </View>
+      <UnsubmittedWeekBanner />
       {role === 'lead' && <TeamTimeLink />}
       <TodayOrders />
       <OtherUsersItemsBanner />
@@ -48,4 +52,5 @@ const styles = StyleSheet.create({
   tileColumns: { flexDirection: 'row' },
   bookedTile: { flexGrow: 1, flexShrink: 1 },
   unreadTile: { flexGrow: 1 },
+  narrowTile: { paddingHorizontal: spacing.md },
 });

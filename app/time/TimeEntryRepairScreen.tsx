@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import Banner from '@/components/Banner';
 import { findRepair, type Repair } from '@/domain/timeEdits';
 import { isFinished } from '@/domain/timeEntries';
-import { toStopForm, toTimeForm } from '@/domain/timeForm';
+import { findRuleIssue, toStopForm, toTimeForm } from '@/domain/timeForm';
 import { getStopValues } from '@/domain/timer';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
@@ -57,6 +57,7 @@ function RepairForm({ item, repair }: RepairFormProps) {
     original: entry,
     precedingEntries,
     validatesAtOnce: true,
+    serverIssue: findRuleIssue(item.errorCode),
   });
 
   const { errorCode, payload } = item;
@@ -64,7 +65,7 @@ function RepairForm({ item, repair }: RepairFormProps) {
   const hint = t(
     errorCode === 'timer_already_running' ? 'time.form.refusedTimerHint' : 'time.form.refusedHint',
   );
-  // The cause stands beside its field when the phone's own checks find it too.
+  // A broken time rule is shown beside its field; any other cause has no field.
   const cause =
     errorCode && !editor.state.hasErrors && !editor.isDirty ? getCodeMessage(errorCode) : undefined;
 

@@ -9,6 +9,7 @@ import { buildOrder } from './factories/orders';
 import { TIME_ZONE } from './factories/time';
 import { pressButton } from './interactions';
 import { createTestPhone, type TestPhone } from './phone';
+import { renderApp } from './renderApp';
 
 type Options = { entries?: TimeEntry[]; orders?: Order[]; user?: CurrentUser };
 
@@ -31,6 +32,18 @@ export async function createTimePhone(options: Options = {}): Promise<TestPhone>
   stubTimeEntries(phone, entries);
   await phone.signIn();
   return phone;
+}
+
+export async function renderWeek(phone: TestPhone): Promise<TestPhone> {
+  await renderApp(phone);
+  await pressButton(/^Booked today/);
+  return phone;
+}
+
+export async function renderOfflineWeek(entries: TimeEntry[] = []): Promise<TestPhone> {
+  const phone = await createTimePhone({ entries });
+  phone.goOffline();
+  return renderWeek(phone);
 }
 
 export function getQueuedPayloads(phone: TestPhone): unknown[] {

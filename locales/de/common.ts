@@ -37,7 +37,9 @@ export default {
     unread: '{{label}}, {{count}} ungelesen',
   },
   dateFormats: {
+    day: 'D.',
     short: 'D. MMM',
+    shortWithYear: 'D. MMM YYYY',
     medium: 'dd, D. MMM',
     long: 'dddd, D. MMMM',
     full: 'D. MMMM YYYY',

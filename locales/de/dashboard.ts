@@ -1,7 +1,7 @@
 import type en from '@/locales/en/dashboard';
 
 export default {
-  dateLine: '{{date}} · KW {{weekNumber}}',
+  dateLine: '{{date}} · KW\u00a0{{weekNumber}}',
   greeting: {
     morning: 'Guten Morgen, {{name}}',
     afternoon: 'Guten Tag, {{name}}',

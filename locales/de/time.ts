@@ -38,6 +38,7 @@ export default {
     confirm: 'Einreichen',
     skipsTimer: 'Der laufende Timer ist nicht dabei. Reiche nach dem Stoppen noch einmal ein.',
     skipsRefused: 'Einträge mit „Nicht gebucht“ sind nicht dabei.',
+    reminder: 'KW {{number}} ist noch nicht eingereicht',
     done: 'KW {{number}} eingereicht',
   },
   hints: {
@@ -81,6 +82,7 @@ export default {
     checkFields: 'Prüfe das markierte Feld',
     saved: '{{duration}} h gespeichert',
     copyDay: 'Wie am {{day}} buchen',
+    copyRestOfDay: 'Rest wie am {{day}} buchen',
     lockedSubmitted:
       'Eingereichte Einträge sind gesperrt. Dein Vorarbeiter oder das Büro kann sie zurückgeben.',
     lockedApproved: 'Freigegebene Einträge lassen sich nicht mehr ändern.',

@@ -35,7 +35,9 @@ export default {
     unread: '{{label}}, {{count}} unread',
   },
   dateFormats: {
+    day: 'D',
     short: 'D MMM',
+    shortWithYear: 'D MMM YYYY',
     medium: 'ddd, D MMM',
     long: 'dddd, D MMMM',
     full: 'D MMMM YYYY',

@@ -30,6 +30,7 @@ export default {
     confirm: 'Submit',
     skipsTimer: 'The running timer is not included. Submit again after you stop it.',
     skipsRefused: 'Entries marked “Not booked” are not included.',
+    reminder: 'Week {{number}} is not submitted yet',
     done: 'Week {{number}} submitted',
   },
   hints: {
@@ -73,6 +74,7 @@ export default {
     checkFields: 'Check the marked field',
     saved: '{{duration}} h saved',
     copyDay: 'Book the same as {{day}}',
+    copyRestOfDay: 'Book the rest like {{day}}',
     lockedSubmitted:
       'Submitted entries cannot be changed. Your crew lead or the office can return them.',
     lockedApproved: 'Approved entries cannot be changed.',

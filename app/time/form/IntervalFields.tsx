@@ -24,7 +24,8 @@ type Props = {
   readOnly?: boolean;
 };
 
-const COUNT_FIELD_WIDTH = 70;
+/** The width of hours and minutes at the default font size. They wrap as a pair. */
+const DURATION_WIDTH = 148;
 
 /** The date, and either start and end or start and duration. */
 export default function IntervalFields({ state, proposeStart, readOnly }: Props) {
@@ -77,7 +78,7 @@ export default function IntervalFields({ state, proposeStart, readOnly }: Props)
       inputMode="numeric"
       maxLength={2}
       selectTextOnFocus
-      style={{ flexGrow: 1, flexBasis: COUNT_FIELD_WIDTH * fontScale }}
+      style={styles.durationField}
     />
   );
 
@@ -101,10 +102,10 @@ export default function IntervalFields({ state, proposeStart, readOnly }: Props)
               style={styles.timeField}
             />
             {isDuration ? (
-              <>
+              <View style={[styles.duration, { flexBasis: DURATION_WIDTH * fontScale }]}>
                 {renderDurationField('durationHours', t('time.form.hours'))}
                 {renderDurationField('durationMinutes', t('time.form.minutes'))}
-              </>
+              </View>
             ) : (
               <DateField
                 mode="time"
@@ -146,5 +147,7 @@ export default function IntervalFields({ state, proposeStart, readOnly }: Props)
 const styles = StyleSheet.create({
   times: { gap: spacing.xs },
   timeField: { flexGrow: 1, minWidth: 120 },
+  duration: { flexDirection: 'row', flexGrow: 2, gap: spacing.sm },
+  durationField: { flex: 1 },
   modeButton: { alignSelf: 'flex-start', marginBottom: -spacing.sm },
 });

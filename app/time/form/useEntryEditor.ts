@@ -26,7 +26,13 @@ export function useEntryEditor({ draftKey, ...options }: Options) {
   const { orders } = useOrders();
   const draft = useDraft<TimeForm>(draftKey);
   const [pristineFields] = useState(options.defaultValues);
-  const state = useTimeForm({ ...options, defaultValues: getInitialFields() });
+  const [initialFields] = useState(getInitialFields);
+  const state = useTimeForm({
+    ...options,
+    defaultValues: initialFields,
+    // A restored draft is not what the server refused.
+    serverIssue: draft.initialValue ? undefined : options.serverIssue,
+  });
   const isDirty = !shallow(state.fields, pristineFields);
   const { allowLeave } = useDiscardGuard(isDirty, draft.clear);
   const isCommittedRef = useRef(false);

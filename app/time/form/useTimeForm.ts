@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useMemo, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { shallow } from 'zustand/shallow';
 
 import { getWeekOfDate } from '@/domain/calendar';
 import type { LocalTimeEntry } from '@/domain/timeChanges';
@@ -12,6 +13,7 @@ import {
   type TimeForm,
   type TimeFormContext,
   type TimeFormErrorCode,
+  type TimeFormIssue,
 } from '@/domain/timeForm';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useTimeEntries } from '@/hooks/useTimeEntries';
@@ -24,6 +26,8 @@ export type TimeFormOptions = {
   precedingEntries?: LocalTimeEntry[];
   /** Shows errors before the first attempt to save. */
   validatesAtOnce?: boolean;
+  /** Why the server refused `defaultValues`. It is shown until a field changes, and allows saving. */
+  serverIssue?: TimeFormIssue;
 };
 
 export type TimeFormState = ReturnType<typeof useTimeForm>;
@@ -33,6 +37,7 @@ export function useTimeForm({
   original,
   precedingEntries,
   validatesAtOnce,
+  serverIssue,
 }: TimeFormOptions) {
   const { t } = useTranslation();
   const { timeZone } = useCurrentUser();
@@ -56,8 +61,12 @@ export function useTimeForm({
     if (showsErrors) void trigger();
   }, [showsErrors, trigger, fields, others]);
 
-  const getErrorCode = (field: keyof TimeForm) =>
-    formState.errors[field]?.message as TimeFormErrorCode | undefined;
+  const shownServerIssue = shallow(fields, defaultValues) ? serverIssue : undefined;
+
+  function getErrorCode(field: keyof TimeForm): TimeFormErrorCode | undefined {
+    const localCode = formState.errors[field]?.message as TimeFormErrorCode | undefined;
+    return localCode ?? (shownServerIssue?.field === field ? shownServerIssue.code : undefined);
+  }
 
   function getError(field: keyof TimeForm): string | undefined {
     const code = getErrorCode(field);
@@ -80,7 +89,7 @@ export function useTimeForm({
     others,
     /** What the fields stand for, whether or not it obeys the rules. */
     values: resolveTimeForm(fields, context).values,
-    hasErrors: Object.keys(formState.errors).length > 0,
+    hasErrors: Object.keys(formState.errors).length > 0 || shownServerIssue !== undefined,
     hasOverlap: getErrorCode('endTime') === 'time_entry_overlap',
     getError,
   };

@@ -64,11 +64,11 @@ export default function CorrectionSheet({ request: { timer, tappedAt }, onStop, 
       <Banner
         tone="warning"
         icon="stopwatch-outline"
-        title={timer.orderTitle}
-        message={t('time.correction.summary', {
+        title={t('time.correction.summary', {
           duration: formatDuration(elapsedMin),
           start: formatTimerStart(timer.start),
         })}
+        message={timer.orderTitle}
       />
       <IntervalFields state={state} />
       <BreakField state={state} />

@@ -16,6 +16,11 @@ export default function WeekNavigator({ week, onChange }: Props) {
   const { formatDate } = useFormat();
   const currentWeek = useCurrentWeek();
   const monday = getMonday(week);
+  const sunday = addDays(monday, 6);
+  const isOneMonth = monday.slice(0, 7) === sunday.slice(0, 7);
+  const dateRange = isOneMonth
+    ? `${formatDate(monday, 'day')} – ${formatDate(sunday, 'full')}`
+    : `${formatDate(monday, 'short')} – ${formatDate(sunday, 'shortWithYear')}`;
   const isFarFromToday = week < addWeeks(currentWeek, -1) || week > addWeeks(currentWeek, 1);
 
   return (
@@ -31,7 +36,7 @@ export default function WeekNavigator({ week, onChange }: Props) {
             {t('time.week.title', { number: getWeekNumber(week) })}
           </Text>
           <Text variant="small" color="textSecondary" align="center">
-            {`${formatDate(monday, 'short')} – ${formatDate(addDays(monday, 6), 'short')} ${addDays(monday, 6).slice(0, 4)}`}
+            {dateRange}
           </Text>
         </View>
         <IconButton
