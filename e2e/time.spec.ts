@@ -2,15 +2,7 @@ import { toCompanyDate } from '@/scripts/lib/companyTime';
 
 import { expect, test } from './support';
 import { pickOption } from './support/actionSheet';
-import {
-  createWorker,
-  getButton,
-  MONDAY,
-  pickValue,
-  START_TIME,
-  TODAY,
-  TUESDAY,
-} from './support/time';
+import { createWorker, MONDAY, pickValue, START_TIME, TODAY, TUESDAY } from './support/time';
 
 test.use({ startTime: START_TIME });
 
@@ -23,13 +15,13 @@ test('an entry from 11:00 to 13:00 is refused beside one from 08:00 to 12:00', a
   await phone.signIn(worker.user);
 
   await phone.openTab('Time');
-  await getButton(phone, 'Add time').click();
+  await phone.getButton('Add time').click();
   await pickValue(phone, 'Start', '11:00');
   await pickValue(phone, 'End', '13:00');
-  await getButton(phone, 'Save').click();
+  await phone.getButton('Save').click();
 
   await expect(phone.getByText('Overlaps an existing entry')).toBeVisible();
-  await expect(getButton(phone, 'End: 13:00')).toBeVisible();
+  await expect(phone.getButton('End: 13:00')).toBeVisible();
   expect(await worker.listEntries()).toHaveLength(1);
 });
 
@@ -39,14 +31,14 @@ test('a submitted entry has only read-only fields', async ({ office, phone }) =>
   await phone.signIn(worker.user);
 
   await phone.openTab('Time');
-  await getButton(phone, /08:00–12:00/).click();
+  await phone.getButton(/08:00–12:00/).click();
 
   for (const label of ['Date', 'Start', 'End', 'Order']) {
-    await expect(getButton(phone, new RegExp(`^${label}: `))).toBeDisabled();
+    await expect(phone.getButton(new RegExp(`^${label}: `))).toBeDisabled();
   }
   await expect(phone.page.getByRole('radio', { name: 'Machine' })).toBeDisabled();
   await expect(phone.page.getByRole('textbox', { name: 'Break' })).not.toBeEditable();
-  await expect(getButton(phone, /^(Save|Delete)$/)).toHaveCount(0);
+  await expect(phone.getButton(/^(Save|Delete)$/)).toHaveCount(0);
 });
 
 test('five days booked and submitted offline arrive as 2,400 submitted minutes', async ({
@@ -60,15 +52,15 @@ test('five days booked and submitted offline arrive as 2,400 submitted minutes',
 
   await phone.openTab('Time');
   for (const day of [16, 17, 18, 19, 20]) {
-    await getButton(phone, 'Add time').click();
+    await phone.getButton('Add time').click();
     await pickValue(phone, 'Date', `2026-11-${day}`);
     await pickValue(phone, 'Start', '07:00');
     await pickValue(phone, 'End', '15:30');
     await phone.page.getByRole('radio', { name: '30 min' }).click();
-    await getButton(phone, 'Save').click();
+    await phone.getButton('Save').click();
   }
-  await getButton(phone, 'Submit week').click();
-  await getButton(phone, 'Submit').click();
+  await phone.getButton('Submit week').click();
+  await phone.getButton('Submit').click();
   await expect(phone.getByText('Submitted', { exact: true })).toHaveCount(5);
   await phone.restart();
   await phone.goOnline();
@@ -90,13 +82,13 @@ test('machine time inside a work entry splits it and keeps the break once', asyn
   await phone.signIn(worker.user);
 
   await phone.openTab('Time');
-  await getButton(phone, 'Add time').click();
+  await phone.getButton('Add time').click();
   await pickValue(phone, 'Start', '07:00');
   await pickValue(phone, 'End', '15:00');
   await phone.page.getByRole('radio', { name: 'Machine' }).click();
   await pickOption(phone.page, machine.name);
-  await getButton(phone, 'Save').click();
-  await getButton(phone, 'Split and save').click();
+  await phone.getButton('Save').click();
+  await phone.getButton('Split and save').click();
 
   await expect.poll(worker.listEntries).toMatchObject([
     { type: 'work', durationMin: 60 },
@@ -111,14 +103,14 @@ test('an edit moves an entry to another week, where it counts once', async ({ of
   await phone.signIn(worker.user);
 
   await phone.openTab('Time');
-  await getButton(phone, /08:00–12:00/).click();
+  await phone.getButton(/08:00–12:00/).click();
   await pickValue(phone, 'Date', '2026-10-02');
-  await getButton(phone, 'Save').click();
+  await phone.getButton('Save').click();
   await expect(phone.getByText('Week 40', { exact: true })).toBeVisible();
   await phone.waitUntilSynced();
 
   await expect(phone.page.getByLabel('Total: 4:00')).toBeVisible();
-  await getButton(phone, 'Back to this week').click();
+  await phone.getButton('Back to this week').click();
   await expect(phone.getByText('No time in this week')).toBeVisible();
 });
 
@@ -131,18 +123,18 @@ test('a refused entry is corrected from the Sync screen and then submitted', asy
   await phone.signIn(worker.user);
   await phone.goOffline();
   await phone.openTab('Time');
-  await getButton(phone, 'Add time').click();
-  await getButton(phone, 'Save').click();
-  await getButton(phone, 'Submit week').click();
-  await getButton(phone, 'Submit').click();
+  await phone.getButton('Add time').click();
+  await phone.getButton('Save').click();
+  await phone.getButton('Submit week').click();
+  await phone.getButton('Submit').click();
   await worker.bookEntry(TODAY, '11:00', '13:00');
 
   await phone.goOnline();
-  await getButton(phone, /Not booked/).click();
-  await getButton(phone, /^Edit/).click();
+  await phone.getButton(/Not booked/).click();
+  await phone.getButton(/^Edit/).click();
   await expect(phone.getByText('Overlaps an existing entry')).toBeVisible();
   await pickValue(phone, 'End', '11:00');
-  await getButton(phone, 'Save').click();
+  await phone.getButton('Save').click();
   await phone.waitUntilSynced();
 
   expect(await worker.listEntries()).toMatchObject([
@@ -159,8 +151,8 @@ test.describe('from the Dashboard', () => {
     await phone.signIn(worker.user);
 
     await phone.openTab('Time');
-    await getButton(phone, 'Add time').click();
-    await getButton(phone, 'Save').click();
+    await phone.getButton('Add time').click();
+    await phone.getButton('Save').click();
 
     await expect
       .poll(worker.listEntries)
@@ -179,8 +171,8 @@ test.describe('from the Dashboard', () => {
     await phone.signIn(worker.user);
 
     await phone.openTab('Time');
-    await getButton(phone, 'Add time').click();
-    await getButton(phone, /^Book the same as Tuesday/).click();
+    await phone.getButton('Add time').click();
+    await phone.getButton(/^Book the same as Tuesday/).click();
 
     await expect
       .poll(worker.listEntries)
@@ -193,8 +185,8 @@ test.describe('from the Dashboard', () => {
     await phone.signIn(worker.user);
 
     await phone.openTab('Time');
-    await getButton(phone, 'Submit week').click();
-    await getButton(phone, 'Submit').click();
+    await phone.getButton('Submit week').click();
+    await phone.getButton('Submit').click();
 
     await expect.poll(worker.listEntries).toMatchObject([{ status: 'submitted' }]);
   });

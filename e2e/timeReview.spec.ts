@@ -1,5 +1,5 @@
 import { expect, test } from './support';
-import { createWorker, getButton, MONDAY, START_TIME, TUESDAY } from './support/time';
+import { createWorker, MONDAY, START_TIME, TUESDAY } from './support/time';
 
 test.use({ startTime: START_TIME });
 
@@ -13,12 +13,12 @@ test('an entry goes from draft through returned to approved, live on both phones
   await worker.bookEntry(TUESDAY, '07:00', '15:30');
   const leadPhone = await openPhone({ time: START_TIME });
   await Promise.all([phone.signIn(worker.user), leadPhone.signIn(lead)]);
-  await getButton(leadPhone, /^Team time/).click();
+  await leadPhone.getButton(/^Team time/).click();
   await expect(leadPhone.getByText('Not submitted · 1')).toBeVisible();
 
   async function submitWeek() {
-    await getButton(phone, 'Submit week').click();
-    await getButton(phone, 'Submit').click();
+    await phone.getButton('Submit week').click();
+    await phone.getButton('Submit').click();
     await expect(leadPhone.getByText('To review · 1')).toBeVisible();
   }
 
@@ -30,20 +30,20 @@ test('an entry goes from draft through returned to approved, live on both phones
 
   await test.step('the lead sees the hint and returns the entry with a comment', async () => {
     await expect(leadPhone.getByText('Tuesday: Break under 30 min')).toBeVisible();
-    await getButton(leadPhone, 'Return: Jonas Becker').click();
+    await leadPhone.getButton('Return: Jonas Becker').click();
     await leadPhone.page.getByLabel('What needs correcting?').fill('Your break is missing');
-    await getButton(leadPhone, 'Return 1 entry').click();
+    await leadPhone.getButton('Return 1 entry').click();
   });
 
   await test.step('the worker reads the comment on the Dashboard, edits and resubmits', async () => {
-    await getButton(phone, /Your break is missing/).click();
-    await getButton(phone, /07:00–15:30/).click();
+    await phone.getButton(/Your break is missing/).click();
+    await phone.getButton(/07:00–15:30/).click();
     await phone.page.getByRole('radio', { name: '30 min' }).click();
-    await getButton(phone, 'Save').click();
+    await phone.getButton('Save').click();
     await submitWeek();
   });
 
-  await getButton(leadPhone, 'Approve all: Jonas Becker').click();
+  await leadPhone.getButton('Approve all: Jonas Becker').click();
 
   await expect(phone.getByText('Approved', { exact: true })).toBeVisible();
   expect(await worker.listEntries()).toMatchObject([{ status: 'approved', durationMin: 480 }]);
@@ -58,8 +58,8 @@ test("two taps from the Dashboard approve one person's previous week", async ({
   await phone.signIn(await office.createUser({ role: 'lead', displayName: 'Anna Keller' }));
   await worker.submitEntries([entry], '2026-W46');
 
-  await getButton(phone, /Week 46: 1 person to review/).click();
-  await getButton(phone, 'Approve all: Jonas Becker').click();
+  await phone.getButton(/Week 46: 1 person to review/).click();
+  await phone.getButton('Approve all: Jonas Becker').click();
 
   await expect.poll(worker.listEntries).toMatchObject([{ status: 'approved' }]);
 });
@@ -72,9 +72,9 @@ test('a lead approves one entry and leaves the other waiting', async ({ office, 
   ]);
   await phone.signIn(await office.createUser({ role: 'lead', displayName: 'Anna Keller' }));
 
-  await getButton(phone, /^Team time/).click();
-  await getButton(phone, /^Jonas Becker/).click();
-  await getButton(phone, /^Approve: Mon/).click();
+  await phone.getButton(/^Team time/).click();
+  await phone.getButton(/^Jonas Becker/).click();
+  await phone.getButton(/^Approve: Mon/).click();
 
   await expect
     .poll(worker.listEntries)

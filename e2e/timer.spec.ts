@@ -1,7 +1,7 @@
 import { toCompanyDate } from '@/scripts/lib/companyTime';
 
 import { expect, test } from './support';
-import { createWorker, getButton, pickValue, START_TIME, TODAY, TUESDAY } from './support/time';
+import { createWorker, pickValue, START_TIME, TODAY, TUESDAY } from './support/time';
 
 test.use({ startTime: START_TIME });
 
@@ -13,10 +13,10 @@ test('a timer of 30 min books a draft Work entry and starts the open order', asy
   await phone.signIn(worker.user);
 
   await phone.setClock(START_TIME);
-  await getButton(phone, 'Start timer for Spruce thinning').click();
+  await phone.getButton('Start timer for Spruce thinning').click();
   await expect(phone.getByText('since 16:00')).toBeVisible();
   await phone.setClock(toCompanyDate(TODAY, '16:30'));
-  await getButton(phone, 'Stop').click();
+  await phone.getButton('Stop').click();
 
   await expect
     .poll(worker.listEntries)
@@ -34,9 +34,9 @@ test("one tap on the Dashboard starts the last order's timer, and one stops it",
   await phone.signIn(worker.user);
 
   await phone.setClock(START_TIME);
-  await getButton(phone, 'Start timer: Work').click();
+  await phone.getButton('Start timer: Work').click();
   await phone.setClock(toCompanyDate(TODAY, '17:00'));
-  await getButton(phone, 'Stop').click();
+  await phone.getButton('Stop').click();
 
   await expect
     .poll(worker.listEntries)
@@ -50,12 +50,12 @@ test('a double tap on Start leaves one running timer', async ({ office, phone })
   await phone.signIn(worker.user);
 
   // Stop appears where this button is.
-  await getButton(phone, `Start timer: ${machine.name}`).dblclick({ delay: 60 });
+  await phone.getButton(`Start timer: ${machine.name}`).dblclick({ delay: 60 });
 
   await expect
     .poll(() => worker.api.get('/time-entries/running'))
     .toMatchObject({ machineId: machine.id });
-  await expect(getButton(phone, 'Stop')).toBeVisible();
+  await expect(phone.getButton('Stop')).toBeVisible();
 });
 
 test('a break and a switch to another order book every minute once', async ({ office, phone }) => {
@@ -76,7 +76,7 @@ test('a break and a switch to another order book every minute once', async ({ of
     ['14:00', 'Stop'],
   ]) {
     await phone.setClock(toCompanyDate(TODAY, time));
-    await getButton(phone, name).click();
+    await phone.getButton(name).click();
   }
   await phone.goOnline();
 
@@ -95,10 +95,10 @@ test('a timer left running since Friday 06:00 is corrected to 555 min', async ({
   await phone.signIn(worker.user);
   await expect(phone.getByText('Running for over 12 hours')).toBeVisible();
 
-  await getButton(phone, 'Stop').click();
+  await phone.getButton('Stop').click();
   await pickValue(phone, 'End', '16:00');
   await phone.page.getByRole('radio', { name: '45 min' }).click();
-  await getButton(phone, 'Stop and save').click();
+  await phone.getButton('Stop and save').click();
 
   await expect.poll(worker.listEntries).toMatchObject([{ durationMin: 555 }]);
 });
@@ -115,10 +115,10 @@ test('stopping a timer that another device has stopped becomes a notice with the
   await worker.api.post(`/time-entries/${timer.id}/stop`, stop);
 
   await phone.setClock(START_TIME);
-  await getButton(phone, 'Stop').click();
+  await phone.getButton('Stop').click();
   await phone.goOnline();
   await phone.waitUntilSynced();
-  await getButton(phone, 'Synced').click();
+  await phone.getButton('Synced').click();
 
   await expect(phone.getByText(/07:00–16:00 · 9:00\sh/)).toBeVisible();
   expect(await worker.listEntries()).toMatchObject([{ durationMin: 300 }]);
@@ -138,14 +138,14 @@ test("an offline timer that another device's timer displaces is saved as an entr
     ['12:00', 'Stop'],
   ]) {
     await phone.setClock(toCompanyDate(TODAY, time));
-    await getButton(phone, name).click();
+    await phone.getButton(name).click();
   }
   const otherTimer = await worker.bookEntry(TODAY, '13:00', null);
 
   await phone.goOnline();
-  await getButton(phone, 'Pending 4').click();
-  await getButton(phone, /^Edit/).click();
-  await getButton(phone, 'Save').click();
+  await phone.getButton('Pending 4').click();
+  await phone.getButton(/^Edit/).click();
+  await phone.getButton('Save').click();
   await phone.waitUntilSynced();
 
   expect(await worker.listEntries()).toContainEqual(
@@ -160,13 +160,13 @@ test('a refused stop is corrected from the Sync screen', async ({ office, phone 
   await phone.signIn(worker.user);
   await phone.goOffline();
   await worker.bookEntry(TODAY, '15:00', '17:00');
-  await getButton(phone, 'Stop').click();
+  await phone.getButton('Stop').click();
 
   await phone.goOnline();
-  await getButton(phone, 'Pending 1').click();
-  await getButton(phone, /^Edit/).click();
+  await phone.getButton('Pending 1').click();
+  await phone.getButton(/^Edit/).click();
   await pickValue(phone, 'End', '15:00');
-  await getButton(phone, 'Save').click();
+  await phone.getButton('Save').click();
   await phone.waitUntilSynced();
 
   expect(await worker.listEntries()).toMatchObject([{ durationMin: 480 }, { durationMin: 120 }]);

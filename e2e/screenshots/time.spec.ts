@@ -6,33 +6,33 @@ import { getToday } from '@/scripts/lib/companyTime';
 import type { Phone } from '../support';
 import { pickOption } from '../support/actionSheet';
 import { DEMO_ORDERS, DEMO_USERS, expect, test } from '../support/screenshots';
-import { getButton, pickValue } from '../support/time';
+import { pickValue } from '../support/time';
 
 const THINNING = DEMO_ORDERS.thinning.fields.title;
 const LAST_FRIDAY = addDays(getMonday(getWeekOfDate(getToday())), -3);
 
 async function openLastWeek(phone: Phone, t: TFunction): Promise<void> {
   await phone.openTab(t('common.tabs.time'));
-  await getButton(phone, t('time.week.previous')).click();
+  await phone.getButton(t('time.week.previous')).click();
 }
 
-const getEntryRow = (phone: Phone, interval: string) => getButton(phone, new RegExp(interval));
+const getEntryRow = (phone: Phone, interval: string) => phone.getButton(new RegExp(interval));
 
 test('timer', async ({ phone, t, capture }) => {
   await phone.signIn(DEMO_USERS.jonas);
   await capture('timer-continue');
-  await getButton(phone, t('time.timer.continueWith', { activity: 'Harvester 1' })).click();
-  await expect(getButton(phone, t('time.timer.stop'))).toBeVisible();
+  await phone.getButton(t('time.timer.continueWith', { activity: 'Harvester 1' })).click();
+  await expect(phone.getButton(t('time.timer.stop'))).toBeVisible();
   await phone.goOffline();
   await phone.advanceClock(192);
   await capture('timer-running');
-  await getButton(phone, t('time.timer.break')).click();
+  await phone.getButton(t('time.timer.break')).click();
   await phone.advanceClock(12);
   await capture('timer-break');
-  await getButton(phone, t('time.timer.resume')).click();
+  await phone.getButton(t('time.timer.resume')).click();
   await phone.advanceClock(16 * 60);
   await capture('timer-long');
-  await getButton(phone, t('time.timer.stop')).click();
+  await phone.getButton(t('time.timer.stop')).click();
   await capture('timer-correction');
 });
 
@@ -57,58 +57,54 @@ test('returned entry', async ({ phone, t, capture }) => {
 test('new entry', async ({ phone, t, capture }) => {
   await phone.signIn(DEMO_USERS.jonas);
   await phone.openTab(t('common.tabs.time'));
-  await getButton(phone, t('time.week.add')).click();
+  await phone.getButton(t('time.week.add')).click();
   await capture('time-entry-new');
-  await getButton(phone, t('time.form.enterDuration')).click();
+  await phone.getButton(t('time.form.enterDuration')).click();
   await capture('time-entry-duration');
-  await getButton(phone, new RegExp(`^${t('time.form.order')}: `)).click();
+  await phone.getButton(new RegExp(`^${t('time.form.order')}: `)).click();
   await expect(phone.page.getByRole('radio', { name: THINNING })).toBeVisible();
   await capture('time-entry-order');
+  await phone.getButton(t('common.close')).click();
+  await phone.getButton(t('common.back')).click();
+  await capture('time-entry-discard');
 });
 
 test('split and submit', async ({ phone, t, capture }) => {
   await phone.signIn(DEMO_USERS.tom);
+  await capture('dashboard-unsubmitted');
   await phone.goOffline();
   await openLastWeek(phone, t);
-  await getButton(phone, t('time.week.add')).click();
-  await getButton(phone, t('common.save')).click();
-  await getButton(phone, t('time.week.add')).click();
+  await phone.getButton(t('time.week.add')).click();
+  await phone.getButton(t('common.save')).click();
+  await phone.getButton(t('time.week.add')).click();
   await pickValue(phone, t('time.form.date'), LAST_FRIDAY, t('common.done'));
   await pickValue(phone, t('time.form.start'), '08:00', t('common.done'));
   await pickValue(phone, t('time.form.end'), '14:00', t('common.done'));
   await phone.page.getByRole('radio', { name: t('time.types.machine') }).click();
   await pickOption(phone.page, 'Harvester 1');
-  await getButton(phone, t('common.save')).click();
+  await phone.getButton(t('common.save')).click();
   await phone.getByText(t('errors.time_entry_overlap')).scrollIntoViewIfNeeded();
   await capture('time-entry-split');
-  await getButton(phone, t('time.split.action')).click();
+  await phone.getButton(t('time.split.action')).click();
   await phone.advanceClock(1);
   await capture('time-week-pending');
-  await getButton(phone, t('time.submit.action')).click();
+  await phone.getButton(t('time.submit.action')).click();
   await capture('time-submit');
 });
 
 test('refused entry', async ({ phone, t, capture }) => {
   await phone.signIn(DEMO_USERS.tom);
-  await phone.context.route('**/time-entries', (route) =>
-    route.fulfill({
-      status: 409,
-      headers: {
-        'Waldtakt-Api': '1',
-        'Access-Control-Allow-Origin': '*',
-        'Access-Control-Expose-Headers': '*',
-      },
-      json: { code: 'time_entry_overlap', detail: '' },
-    }),
-  );
+  await phone.failRequests('**/time-entries', 409, 'time_entry_overlap');
   await phone.openTab(t('common.tabs.time'));
-  await getButton(phone, t('time.week.add')).click();
-  await getButton(phone, t('common.save')).click();
+  await phone.getButton(t('time.week.add')).click();
+  await phone.getButton(t('common.save')).click();
   await phone.advanceClock(1);
   await getEntryRow(phone, t('time.refused')).scrollIntoViewIfNeeded();
   await capture('time-week-refused');
   await getEntryRow(phone, t('time.refused')).click();
-  await getButton(phone, new RegExp(`^${t('common.edit')}`)).click();
+  await phone.getButton(t('common.discard')).scrollIntoViewIfNeeded();
+  await capture('sync-refused');
+  await phone.getButton(new RegExp(`^${t('common.edit')}`)).click();
   await capture('time-entry-refused');
 });
 
@@ -117,24 +113,55 @@ test('empty and unloaded weeks', async ({ phone, t, capture }) => {
   await openLastWeek(phone, t);
   await capture('time-week-empty');
   await phone.goOffline();
-  await getButton(phone, t('time.week.previous')).click();
-  await getButton(phone, t('time.week.previous')).click();
+  await phone.getButton(t('time.week.previous')).click();
+  await phone.getButton(t('time.week.previous')).click();
   await capture('time-week-not-loaded');
+});
+
+test('week that is loading or fails to load', async ({ phone, t, capture }) => {
+  await phone.signIn(DEMO_USERS.emil);
+  await phone.failRequests('**/time-entries?*', 503, 'service_unavailable');
+  const releaseRequests = await phone.holdRequests('**/time-entries?*');
+  await openLastWeek(phone, t);
+  await phone.getButton(t('time.week.previous')).click();
+  await capture('time-week-loading');
+  releaseRequests();
+  await expect(phone.getButton(t('common.retry'))).toBeVisible();
+  await capture('time-week-error');
+});
+
+test('team review without data', async ({ phone, t, capture }) => {
+  await phone.signIn(DEMO_USERS.anna);
+  await phone.openTab(t('common.tabs.time'));
+  await phone.failRequests('**/team/time?*', 503, 'service_unavailable');
+  await phone.getButton(t('time.week.next')).click();
+  await phone.getButton(t('time.review.title')).click();
+  await expect(phone.getButton(t('common.retry'))).toBeVisible();
+  await capture('team-time-error');
+  await phone.stubResponse('**/team/time?*', 200, []);
+  await phone.getButton(t('common.retry')).click();
+  await expect(phone.getByText(t('time.review.emptyTitle'))).toBeVisible();
+  await capture('team-time-empty');
+  await phone.goOffline();
+  await phone.getButton(t('time.week.next')).click();
+  await capture('team-time-never-loaded');
 });
 
 test('team review', async ({ phone, t, capture }) => {
   const { displayName } = DEMO_USERS.jonas;
   await phone.signIn(DEMO_USERS.anna);
   await openLastWeek(phone, t);
-  await getButton(phone, t('time.review.title')).click();
+  await phone.getButton(t('time.review.title')).click();
   await expect(phone.getByText(displayName)).toBeVisible();
   await capture('team-time');
-  await getButton(phone, new RegExp(`^${displayName}`)).click();
+  await phone.getButton(new RegExp(`^${displayName}`)).click();
   await capture('team-time-entries');
-  await getButton(phone, `${t('time.review.return')}: ${displayName}`).click();
+  await phone.getButton(`${t('time.review.return')}: ${displayName}`).click();
   await capture('team-time-return');
-  await getButton(phone, t('common.close')).click();
-  await getButton(phone, new RegExp(`^${displayName}`)).click();
+  await phone.page.getByRole('dialog').getByRole('button').last().click();
+  await capture('team-time-return-error');
+  await phone.getButton(t('common.close')).click();
+  await phone.getButton(new RegExp(`^${displayName}`)).click();
   await phone.goOffline();
   await capture('team-time-offline');
 });

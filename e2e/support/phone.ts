@@ -1,7 +1,14 @@
-import { type BrowserContext, expect, type Page, type WebSocketRoute } from '@playwright/test';
+import {
+  type BrowserContext,
+  expect,
+  type Locator,
+  type Page,
+  type WebSocketRoute,
+} from '@playwright/test';
 
 import de from '@/locales/de';
 import en from '@/locales/en';
+import type { ErrorCode } from '@/types/models';
 
 import { PREVIEW_ORIGIN } from './preview';
 
@@ -9,6 +16,13 @@ type Credentials = { email: string; password: string };
 
 /** The browser logs every failed request, which offline work and refusals are meant to cause. */
 const NETWORK_ERROR_PATTERN = /^(Failed to load resource|WebSocket connection to)/;
+
+/** Without `Waldtakt-Api`, the app takes a response for a captive portal's. */
+const API_HEADERS = {
+  'Waldtakt-Api': '1',
+  'Access-Control-Allow-Origin': '*',
+  'Access-Control-Expose-Headers': '*',
+};
 
 /** Matches one of the app's texts in either language. */
 function matchText(selectText: (texts: typeof en) => string): RegExp {
@@ -76,6 +90,15 @@ export class Phone {
       .and(this.page.locator(':visible:not([aria-hidden="true"] *)'));
   }
 
+  /** The last match, which is the topmost one when a sheet or dialog is open. */
+  getButton(name: string | RegExp): Locator {
+    return this.page.getByRole('button', { name, exact: true }).last();
+  }
+
+  getField(label: string): Locator {
+    return this.page.getByRole('textbox', { name: label, exact: true });
+  }
+
   async goOffline(): Promise<void> {
     this.isOffline = true;
     await this.context.setOffline(true);
@@ -95,6 +118,15 @@ export class Phone {
     const released = new Promise<void>((resolve) => (releaseRequests = resolve));
     await this.context.route(url, (route) => released.then(() => route.fallback()));
     return releaseRequests;
+  }
+
+  /** Answers the requests to matching URLs as the server would, without sending them. */
+  async stubResponse(url: string | RegExp, status: number, json: object): Promise<void> {
+    await this.context.route(url, (route) => route.fulfill({ status, headers: API_HEADERS, json }));
+  }
+
+  failRequests(url: string | RegExp, status: number, code: ErrorCode): Promise<void> {
+    return this.stubResponse(url, status, { code, detail: '' });
   }
 
   /** Jumps forward as if the phone had slept: each timer that became due fires once. */

@@ -1,5 +1,3 @@
-import type { Locator } from '@playwright/test';
-
 import type { LocalDate, LocalTime } from '@/domain/calendar';
 import type { Schemas, UserClient } from '@/scripts/lib/apiClient';
 import { toCompanyDate } from '@/scripts/lib/companyTime';
@@ -57,11 +55,6 @@ export async function createWorker(office: Office) {
   };
 }
 
-/** The last match, which is the topmost one when a sheet or dialog is open. */
-export function getButton(phone: Phone, name: string | RegExp): Locator {
-  return phone.page.getByRole('button', { name, exact: true }).last();
-}
-
 /** Sets a date or time field through the preview's picker. */
 export async function pickValue(
   phone: Phone,
@@ -69,7 +62,7 @@ export async function pickValue(
   value: string,
   doneLabel = 'Done',
 ): Promise<void> {
-  await getButton(phone, new RegExp(`^${label}: `)).click();
+  await phone.getButton(new RegExp(`^${label}: `)).click();
   const picker = phone.page.getByRole('dialog', { name: label, exact: true });
   await picker.locator('input').fill(value);
   await picker.getByRole('button', { name: doneLabel }).click();
