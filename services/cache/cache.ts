@@ -20,6 +20,8 @@ export interface Cache {
    * or screen that needs one fetches it.
    */
   invalidate(filters: QueryFilters): Promise<void>;
+  /** How many reads `write` has cancelled. Such a read resolves with the data that it was to replace. */
+  getCancelledReadCount(): number;
   close(): Promise<void>;
 }
 
@@ -38,6 +40,7 @@ export async function openCache(files: FileStore, directory: string): Promise<Ca
     },
   });
   const queryFiles = await openQueryFiles(queryClient, files, `${directory}/queries`);
+  let cancelledReadCount = 0;
 
   async function invalidate(filters: QueryFilters): Promise<void> {
     // A read in flight would clear the mark when it completes.
@@ -49,8 +52,10 @@ export async function openCache(files: FileStore, directory: string): Promise<Ca
   return {
     queryClient,
     invalidate,
+    getCancelledReadCount: () => cancelledReadCount,
     async write<Data>(queryKey: QueryKey, update: (data: Data | undefined) => Data | undefined) {
       const filters = { queryKey, exact: true };
+      if (queryClient.getQueryState(queryKey)?.fetchStatus === 'fetching') cancelledReadCount += 1;
       await queryClient.cancelQueries(filters);
       const state = queryClient.getQueryState(queryKey);
       const isIncomplete = state?.data === undefined || state.isInvalidated;

@@ -1,3 +1,5 @@
+import { CancelledError } from '@tanstack/react-query';
+
 import { FULL_PULL_INTERVAL_MS } from '@/constants/sync';
 import type { UserContext } from '@/services/context';
 import {
@@ -60,6 +62,7 @@ export async function pull(context: UserContext, isFullPullForced: boolean): Pro
   const lastFullPullAt = queryClient.getQueryData(pullStateQuery.queryKey)?.lastFullPullAt ?? 0;
   const isFullPullDue = Math.abs(Date.now() - lastFullPullAt) >= FULL_PULL_INTERVAL_MS;
   await invalidateChangedResources(context, isFullPullForced || isFullPullDue);
+  const cancelledReadCount = cache.getCancelledReadCount();
 
   // fetchQuery makes a request only for a query that is missing or invalidated.
   const [{ orders }] = await Promise.all([
@@ -78,6 +81,8 @@ export async function pull(context: UserContext, isFullPullForced: boolean): Pro
     pullMaps(context, orders),
   ]);
 
+  // Otherwise a week that holds only the entries just sent would pass as synced.
+  if (cache.getCancelledReadCount() > cancelledReadCount) throw new CancelledError();
   const lastSyncedAt = new Date().toISOString();
   await cache.write(pullStateQuery.queryKey, (state) => state && { ...state, lastSyncedAt });
 }

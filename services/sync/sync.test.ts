@@ -180,3 +180,18 @@ test('the whole order list gets a longer timeout than a delta', async () => {
   const timeouts = configs.filter(({ url }) => url === '/orders').map(({ timeout }) => timeout);
   expect(timeouts).toEqual([20_000, 300_000]);
 });
+
+test('a pull whose refetch is cancelled by a write does not count as synced', async () => {
+  const phone = await createIdlePhone();
+  const { cache, sync } = phone.getUser();
+  const { lastSyncedAt } = cache.queryClient.getQueryData(['pullState']);
+  await cache.invalidate({ queryKey: ['machines'] });
+  phone.server.on('GET /machines', () => new Promise(() => undefined));
+  const run = sync.run();
+  await jest.advanceTimersByTimeAsync(500);
+
+  await cache.write(['machines'], () => [buildMachine()]);
+  await run;
+
+  expect(cache.queryClient.getQueryData(['pullState'])).toMatchObject({ lastSyncedAt });
+});
