@@ -3,6 +3,7 @@ import sharp from 'sharp';
 import { addWeeks, getWeek, type Week } from '@/domain/calendar';
 import { createOffice, type Office, type TestUser } from '@/e2e/support/office';
 import { COMPANY_TIME_ZONE } from '@/scripts/lib/companyTime';
+import { runQuery } from '@/scripts/lib/database';
 
 import type { Counters } from './counters';
 import { Ledger } from './invariants/ledger';
@@ -36,6 +37,22 @@ export interface Company {
   violations: Set<string>;
 }
 
+const PASSWORD = 'Simulation-2027';
+/** `PASSWORD` at bcrypt's lowest cost. At the server's cost, sign-ins would dominate a run. */
+const PASSWORD_HASH =
+  '$bcrypt-sha256$v=2,t=2b,r=4$HgzRYewf1mchL.lwONqew.$lcYrB7TEF9My7219UujwSDK1xU0R1EG';
+
+async function createUserWithFastHash(
+  server: ServerAccess,
+  office: Office,
+  fields: Partial<TestUser>,
+) {
+  const user = await office.createUser({ ...fields, password: undefined });
+  const sql = 'UPDATE users SET password_hash = $1 WHERE id = $2';
+  await runQuery(server.databaseUrl, sql, [PASSWORD_HASH, user.id]);
+  return { ...user, password: PASSWORD };
+}
+
 async function createJpeg(): Promise<Blob> {
   const image = sharp({ create: { width: 8, height: 8, channels: 3, background: 'green' } });
   return new Blob([new Uint8Array(await image.jpeg().toBuffer())], { type: 'image/jpeg' });
@@ -48,10 +65,11 @@ export async function createCompany(
   counters: Counters,
 ): Promise<Company> {
   const office = await createOffice({ apiUrl: server.apiUrls[0], erpKey: server.erpKey });
+  const createUser = (fields: Partial<TestUser>) => createUserWithFastHash(server, office, fields);
   const users = await Promise.all([
-    office.createUser({ displayName: 'Lead', role: 'lead' }),
-    office.createUser({ displayName: 'First worker' }),
-    office.createUser({ displayName: 'Second worker' }),
+    createUser({ displayName: 'Lead', role: 'lead' }),
+    createUser({ displayName: 'First worker' }),
+    createUser({ displayName: 'Second worker' }),
   ]);
   const [lead, firstWorker, secondWorker] = users;
   const orders = await Promise.all(

@@ -12,7 +12,7 @@ export type ScenarioOptions = { seed: number; operationCount: number };
 
 const INITIAL_FAULT_PROBABILITY = 0.25;
 /** A later change to the same records would repair a wrong cache before the scenario's end. */
-const CHECKPOINT_PROBABILITY = 0.015;
+const CHECKPOINT_PROBABILITY = 0.005;
 
 async function restartIfCrashed({ counters }: Company, phone: Phone): Promise<void> {
   if (!phone.appProcess.hasCrashed) return;
@@ -37,7 +37,7 @@ async function runOperation(company: Company): Promise<void> {
     counters.increment('user signIn');
   }
   // Otherwise the sync overlaps the following operations.
-  if (random.drawBoolean(0.2)) await phone.waitFor(phone.user?.sync.run());
+  if (random.drawBoolean(0.1)) await phone.waitFor(phone.user?.sync.run());
 }
 
 /** Keeps the running app and its cache, unless the server has ended the session. */

@@ -46,13 +46,14 @@ async function runScenarios(server: ServerAccess, scenarios: ScenarioOptions[]):
         console.log(`${label}: passed`);
       } catch (error) {
         failureCount += 1;
+        queue.length = 0;
         console.error(`${label}: failed\n`, error);
       }
     }
   }
 
   await Promise.all(Array.from({ length: PARALLEL_SCENARIO_COUNT }, runQueuedScenarios));
-  if (failureCount > 0) throw new Error(`${failureCount} of ${scenarios.length} scenarios failed.`);
+  if (failureCount > 0) throw new Error(`Failed scenarios: ${failureCount}.`);
   console.log(`All invariants held in ${scenarios.length} scenarios.\n${counters.format()}`);
 }
 
