@@ -17,7 +17,7 @@ export function joinParts(...parts: (string | false | null | undefined)[]): stri
   return parts.filter(Boolean).join(' · ');
 }
 
-export function toOrderLabel(order: Order): OrderLabel {
+export function toOrderLabel(order: Pick<Order, 'number' | 'title'>): OrderLabel {
   return { orderNumber: order.number, orderTitle: order.title };
 }
 

@@ -65,6 +65,18 @@ describe('a new entry', () => {
     expect(screen.queryByText('Overlaps an existing entry')).toBeNull();
   });
 
+  test('can be booked on a recent order that the user was unassigned from', async () => {
+    const phone = await renderNewEntry([
+      { ...fridayEntry, orderId: 'former-order', orderTitle: 'Oak planting' },
+    ]);
+
+    await pressButton(/^Order: /);
+    await act(async () => fireEvent.press(screen.getByRole('radio', { name: /Oak planting/ })));
+    await pressButton('Save');
+
+    expect(getQueuedPayloads(phone)).toMatchObject([{ entry: { orderId: 'former-order' } }]);
+  });
+
   test('keeps its input when the phone cannot store it', async () => {
     const phone = await renderNewEntry();
     await pickValue('End', '14:00');

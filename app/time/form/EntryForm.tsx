@@ -46,7 +46,7 @@ export default function EntryForm({
 }: Props) {
   const { t } = useTranslation();
   const { formatDuration } = useFormat();
-  const { state, getOrderLabel, commit } = editor;
+  const { state, orders, getOrderLabel, commit } = editor;
   const { form, fields, values, others, hasOverlap } = state;
   const orderLabel = getOrderLabel(fields.orderId);
   const isSplitCandidate = hasOverlap && orderLabel && values?.type === 'machine';
@@ -91,7 +91,7 @@ export default function EntryForm({
       {onSplit && workEntry && values && (
         <SplitOffer workEntry={workEntry} machineInterval={values} onSplit={handleSplit} />
       )}
-      <OrderField state={state} orderLabel={orderLabel} readOnly={readOnly} />
+      <OrderField state={state} orders={orders} orderLabel={orderLabel} readOnly={readOnly} />
       <ActivityFields state={state} readOnly={readOnly} />
       <BreakField state={state} readOnly={readOnly} />
     </Screen>

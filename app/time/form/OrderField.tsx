@@ -9,20 +9,29 @@ import SelectField from '@/components/SelectField';
 import Sheet from '@/components/Sheet';
 import Text from '@/components/Text';
 import TextField from '@/components/TextField';
+import type { BookableOrder } from '@/domain/bookableOrders';
 import { createOrderSearch } from '@/domain/orderSearch';
 import type { OrderLabel } from '@/domain/timeEdits';
-import { useOrders } from '@/hooks/useOrders';
 
 import { formatOrderLabel, joinParts } from '../useEntryLabels';
 import type { TimeFormState } from './useTimeForm';
 
-type Props = { state: TimeFormState; orderLabel?: OrderLabel; readOnly?: boolean };
-type OrderChoicesProps = { selectedId: string; onSelect: (orderId: string) => void };
+type Props = {
+  state: TimeFormState;
+  orders: readonly BookableOrder[];
+  orderLabel?: OrderLabel;
+  readOnly?: boolean;
+};
+type OrderChoicesProps = Pick<Props, 'orders'> & {
+  selectedId: string;
+  onSelect: (orderId: string) => void;
+};
 
 const MAX_LISTED_ORDERS = 8;
 
 export default function OrderField({
   state: { form, fields, getError },
+  orders,
   orderLabel,
   readOnly,
 }: Props) {
@@ -46,20 +55,19 @@ export default function OrderField({
         onPress={() => setIsOpen(true)}
       />
       <Sheet visible={isOpen} title={t('time.form.order')} onClose={() => setIsOpen(false)}>
-        <OrderChoices selectedId={fields.orderId} onSelect={handleSelect} />
+        <OrderChoices orders={orders} selectedId={fields.orderId} onSelect={handleSelect} />
       </Sheet>
     </>
   );
 }
 
-/** Done orders come last: hours are often entered after the work has ended. */
-function OrderChoices({ selectedId, onSelect }: OrderChoicesProps) {
+function OrderChoices({ orders, selectedId, onSelect }: OrderChoicesProps) {
   const { t } = useTranslation();
-  const { orders } = useOrders();
   const [query, setQuery] = useState('');
-  const searchOrders = useMemo(() => createOrderSearch(orders ?? []), [orders]);
-  if (!orders?.length)
+  const searchOrders = useMemo(() => createOrderSearch(orders), [orders]);
+  if (orders.length === 0) {
     return <EmptyState icon="clipboard-outline" title={t('time.form.noOrders')} />;
+  }
 
   const matches = searchOrders(query);
   return (

@@ -1,12 +1,15 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { shallow } from 'zustand/shallow';
 
+import { type BookedOrder, getBookableOrders } from '@/domain/bookableOrders';
+import { getWeekOfDate } from '@/domain/calendar';
 import type { OrderLabel } from '@/domain/timeEdits';
 import type { TimeForm } from '@/domain/timeForm';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useDraft } from '@/hooks/useDraft';
 import { useOrders } from '@/hooks/useOrders';
 import { useServices } from '@/hooks/useServices';
+import { useStoredTimeEntries } from '@/hooks/useTimeEntries';
 import { useToast } from '@/hooks/useToast';
 
 import { toOrderLabel } from '../useEntryLabels';
@@ -14,7 +17,7 @@ import { type TimeFormOptions, useTimeForm } from './useTimeForm';
 
 type Options = TimeFormOptions & {
   draftKey: string;
-  original?: OrderLabel & { orderId: string };
+  original?: BookedOrder;
 };
 
 export type EntryEditor = ReturnType<typeof useEntryEditor>;
@@ -23,9 +26,19 @@ export type EntryEditor = ReturnType<typeof useEntryEditor>;
 export function useEntryEditor({ draftKey, ...options }: Options) {
   const { haptics } = useServices();
   const { showToast, showError } = useToast();
-  const { orders } = useOrders();
+  const { original, defaultValues } = options;
+  const assignedOrders = useOrders().orders;
+  const storedEntries = useStoredTimeEntries(getWeekOfDate(defaultValues.date));
+  const orders = useMemo(
+    () =>
+      getBookableOrders(
+        assignedOrders ?? [],
+        original ? [...storedEntries, original] : storedEntries,
+      ),
+    [assignedOrders, storedEntries, original],
+  );
   const draft = useDraft<TimeForm>(draftKey);
-  const [pristineFields] = useState(options.defaultValues);
+  const [pristineFields] = useState(defaultValues);
   const [initialFields] = useState(getInitialFields);
   const state = useTimeForm({
     ...options,
@@ -43,13 +56,9 @@ export function useEntryEditor({ draftKey, ...options }: Options) {
     else void draft.clear();
   }, [draft, isDirty, state.fields]);
 
-  /** An entry keeps its order's label after the user is unassigned from it. */
   function getOrderLabel(orderId: string): OrderLabel | undefined {
-    const order = orders?.find(({ id }) => id === orderId);
-    if (order) return toOrderLabel(order);
-    if (options.original?.orderId !== orderId) return undefined;
-    const { orderNumber, orderTitle } = options.original;
-    return { orderNumber, orderTitle };
+    const order = orders.find(({ id }) => id === orderId);
+    return order && toOrderLabel(order);
   }
 
   function getInitialFields(): TimeForm {
@@ -78,5 +87,5 @@ export function useEntryEditor({ draftKey, ...options }: Options) {
     leave();
   }
 
-  return { state, isDirty, getOrderLabel, commit };
+  return { state, isDirty, orders, getOrderLabel, commit };
 }
