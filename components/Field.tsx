@@ -1,9 +1,15 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import Icon from '@/components/Icon';
 import Text from '@/components/Text';
-import { spacing } from '@/constants/theme';
+import { spacing, typography } from '@/constants/theme';
 
 type Props = {
   label?: string;
@@ -16,13 +22,17 @@ type Props = {
 
 /** The label above a form control and the hint or error below it. */
 export default function Field({ label, hint, error, children, style }: Props) {
+  const errorLineHeight = typography.label.lineHeight * useWindowDimensions().fontScale;
+
   return (
     <View style={[styles.field, style]}>
       {!!label && <Text variant="label">{label}</Text>}
       {children}
       {error ? (
         <View style={styles.error}>
-          <Icon name="alert-circle" size={18} color="error" />
+          <View style={[styles.errorIcon, { height: errorLineHeight }]}>
+            <Icon name="alert-circle" size={18} color="error" />
+          </View>
           <Text
             role="alert"
             aria-live="polite"
@@ -47,5 +57,6 @@ export default function Field({ label, hint, error, children, style }: Props) {
 const styles = StyleSheet.create({
   field: { gap: 6 },
   error: { flexDirection: 'row', gap: spacing.xs },
+  errorIcon: { justifyContent: 'center' },
   errorText: { flex: 1 },
 });

@@ -44,7 +44,7 @@ export default function SyncScreen() {
         <Button grow variant="secondary" icon="sync" label={t('sync.syncNow')} onPress={refresh} />
       }
     >
-      <SyncSummaryCard />
+      <SyncSummaryCard hasItems={items.length > 0} />
       {isOnline && pullErrorCode && (
         <Banner
           tone="warning"

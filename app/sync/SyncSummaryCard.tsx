@@ -7,17 +7,22 @@ import { SYNC_STATE_APPEARANCES } from '@/components/SyncBadge';
 import Text from '@/components/Text';
 import { spacing } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useLastSync, useSyncState } from '@/hooks/useSync';
 
-export default function SyncSummaryCard() {
+type Props = { hasItems: boolean };
+
+export default function SyncSummaryCard({ hasItems }: Props) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormat();
   const { lastSyncedAt } = useLastSync();
   const state = useSyncState();
+  // On a small screen the picture would push the first item's buttons out of view.
+  const isCompact = useIsNarrow() && hasItems;
 
   return (
-    <Card style={styles.card}>
-      <IconCircle size={64} {...SYNC_STATE_APPEARANCES[state]} />
+    <Card style={[styles.card, !isCompact && styles.spacious]}>
+      {!isCompact && <IconCircle size={64} {...SYNC_STATE_APPEARANCES[state]} />}
       <Text role="heading" variant="heading" align="center">
         {t(`sync.summary.${state}.title`)}
       </Text>
@@ -35,4 +40,7 @@ export default function SyncSummaryCard() {
   );
 }
 
-const styles = StyleSheet.create({ card: { alignItems: 'center', paddingVertical: spacing.xl } });
+const styles = StyleSheet.create({
+  card: { alignItems: 'center' },
+  spacious: { paddingVertical: spacing.xl },
+});

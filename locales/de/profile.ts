@@ -40,7 +40,7 @@ export default {
     noNetwork: 'Kein Empfang',
     server: 'Server',
     checking: 'Wird geprüft',
-    reachable: 'Erreichbar, {{responseTimeMs, number}} ms',
+    reachable: 'Erreichbar, {{responseTimeMs, number}}\u00a0ms',
     unreachable: 'Nicht erreichbar',
     liveUpdates: 'Chat und Live-Daten',
     connected: 'Verbunden',

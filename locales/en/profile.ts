@@ -38,7 +38,7 @@ export default {
     noNetwork: 'No signal',
     server: 'Server',
     checking: 'Checking',
-    reachable: 'Reachable, {{responseTimeMs, number}} ms',
+    reachable: 'Reachable, {{responseTimeMs, number}}\u00a0ms',
     unreachable: 'Not reachable',
     liveUpdates: 'Chat and live updates',
     connected: 'Connected',

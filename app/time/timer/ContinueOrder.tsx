@@ -14,6 +14,9 @@ import type { TimerControls } from './useTimerControls';
 
 type Props = { order: Order; controls: TimerControls };
 
+/** A long order title fits up to this scale, and the other lines must stay smaller than the title. */
+const MAX_FONT_SCALE = 1.5;
+
 /** Starts the timer on `order` with one tap, as Work or on the machine that was used last. */
 export default function ContinueOrder({ order, controls: { entries, startTimer } }: Props) {
   const { t } = useTranslation();
@@ -32,17 +35,19 @@ export default function ContinueOrder({ order, controls: { entries, startTimer }
   return (
     <>
       <View style={styles.texts}>
-        <Text variant="label" color="onTimerCard">
+        <Text variant="label" color="onTimerCard" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {t('time.timer.continue')}
         </Text>
         <Text
           variant={isNarrow ? 'heading' : 'title'}
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           color="onTimerCard"
         >
           {order.title}
         </Text>
-        <Text color="onTimerCard">{joinParts(order.number, order.locationName)}</Text>
+        <Text color="onTimerCard" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {joinParts(order.number, order.locationName)}
+        </Text>
       </View>
       <ButtonRow>
         <Button
