@@ -148,6 +148,14 @@ describe('a split', () => {
     },
   );
 
+  test('of an entry that another device has submitted counts its minutes once', () => {
+    const submittedEntry = { ...entry, status: 'submitted' };
+
+    const entries = applyTimeChanges([submittedEntry], [createPending(createSplit('07:00'))]);
+
+    expect(sumDurations(entries)).toBe(570);
+  });
+
   test('that was refused leaves the work entry whole', () => {
     const entries = applyTimeChanges([entry], [createRefused(createSplit('07:00'))]);
 

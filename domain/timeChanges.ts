@@ -36,7 +36,11 @@ function getSplitEntries(
   entries: EntriesById,
 ): TimeEntry[] {
   // The work entry is already cut on the server, or has changed so that the server will refuse.
-  if (!isFinished(workEntry) || !findSplittableEntry(machineEntry, [workEntry])) {
+  // Its status is ignored: after a submission by another device, both entries would count in full.
+  if (
+    !isFinished(workEntry) ||
+    !findSplittableEntry(machineEntry, [{ ...workEntry, status: 'draft' }])
+  ) {
     return [entries.get(machineEntry.id) ?? machineEntry];
   }
   const baseByRole = {
