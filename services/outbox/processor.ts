@@ -32,12 +32,10 @@ export function createProcessor(
   }
 
   async function recordFailure(item: OutboxItem, error: unknown): Promise<void> {
-    const state = getFailureState(error);
-    // The toast promises another attempt, which a refused item does not get.
-    if (state === 'unconfirmed') reportUploadErrorOnce(item);
     const errorCode = getErrorCode(error);
     // Having no signal is the normal case in the forest, so it does not mark the item.
     if (errorCode === 'no_connection') return;
+    const state = getFailureState(error);
     await outbox.updateItems((stored) =>
       stored.id === item.id ? { ...stored, state, errorCode } : stored,
     );
@@ -49,12 +47,17 @@ export function createProcessor(
     while (!signal.aborted && connectivity.getState().hasNetwork) {
       const item = outbox.listQueueHeads().find(({ id }) => !deferredIds.has(id));
       if (!item) break;
+      const wasServerReachable = connectivity.getState().isServerReachable;
       try {
         await sendItem(item, context);
         await outbox.remove(item.id);
       } catch (error) {
         if (signal.aborted) break;
-        if (getFailureState(error) === 'unconfirmed') deferredIds.add(item.id);
+        if (getFailureState(error) === 'unconfirmed') {
+          deferredIds.add(item.id);
+          // While the badge says Offline, a failed upload is expected.
+          if (wasServerReachable) reportUploadErrorOnce(item);
+        }
         // If the failure cannot be stored, the item still counts as waiting and would loop.
         await recordFailure(item, error).catch(() => deferredIds.add(item.id));
       }

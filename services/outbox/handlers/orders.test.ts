@@ -155,6 +155,19 @@ describe('progress', () => {
     expect(phone.services.toasts.store.getState().toast.message).toMatch(/^Upload failed/);
   });
 
+  test('an upload that fails while the server is unreachable shows no toast', async () => {
+    const phone = await createOfflinePhone();
+    phone.server.on('POST /media', () => Promise.reject(new Error('no signal')));
+    await enqueueProgress(phone, 1);
+    phone.getUser().connectivity.setState({ isServerReachable: false });
+    phone.server.on('GET /sync/versions', () => Promise.reject(new Error('no signal')));
+
+    await reconnect(phone);
+
+    expect(getUploadIds(phone)).not.toEqual([]);
+    expect(phone.services.toasts.store.getState().toast).toBeNull();
+  });
+
   test('a refused upload shows no toast that promises another attempt', async () => {
     const phone = await createOfflinePhone();
     phone.server.on('POST /media', () => createErrorResponse(422, 'invalid_image'));
