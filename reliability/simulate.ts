@@ -18,6 +18,8 @@ import { runScenario, type ScenarioOptions } from './scenario';
 /** Each scenario has its own seed and users, so that a failed one can be repeated alone. */
 const OPERATIONS_PER_SCENARIO = 200;
 const PARALLEL_SCENARIO_COUNT = 6;
+/** Each worker opens up to 16 connections, and PostgreSQL allows 100 by default. */
+const API_WORKER_COUNT = 2;
 
 function parseCount(name: string, text: string): number {
   if (!/^[1-9]\d{0,8}$/.test(text)) {
@@ -65,7 +67,11 @@ async function simulate(writeLog: LogWriter): Promise<void> {
   const operationCount = parseCount('operations', values.operations ?? '600');
 
   const installation = await createTemporaryInstallation();
-  const api = startProcess('api', createApiCommand(installation, { workerCount: 4 }), writeLog);
+  const api = startProcess(
+    'api',
+    createApiCommand(installation, { workerCount: API_WORKER_COUNT }),
+    writeLog,
+  );
   try {
     await migrateDatabase(installation);
     const server: ServerAccess = {

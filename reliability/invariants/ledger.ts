@@ -36,6 +36,8 @@ export class Ledger {
   readonly expectedEntries = new Map<string, ExpectedEntry>();
   /** The entries that two phones changed or whose change failed: they have no single outcome. */
   readonly contestedEntryIds = new Set<string>();
+  /** The outcome of a split depends on the entry that it divides. */
+  private readonly splitsByEntryId = new Map<string, TimeChange[]>();
 
   observeStorage(phoneName: string, storage: KeyValueStorage): KeyValueStorage {
     return {
@@ -82,6 +84,10 @@ export class Ledger {
       expectations.some((expectation) => expectation.phoneName !== phoneName);
     if (isContested) return this.markContested(change);
 
+    if (change.action === 'split') {
+      const { id } = change.entry;
+      this.splitsByEntryId.set(id, [...(this.splitsByEntryId.get(id) ?? []), change]);
+    }
     const entries = applyTimeChanges(
       expectations.flatMap(({ entry }) => entry ?? []),
       [{ itemId: '', change, isRefused: false }],
@@ -95,8 +101,10 @@ export class Ledger {
   private markContested(change: TimeChange): void {
     if (change.action === 'submit') return;
     for (const id of getChangedEntryIds(change)) {
+      if (this.contestedEntryIds.has(id)) continue;
       this.contestedEntryIds.add(id);
       this.expectedEntries.delete(id);
+      this.splitsByEntryId.get(id)?.forEach((split) => this.markContested(split));
     }
   }
 }
