@@ -69,6 +69,7 @@ def count_queries(client, sql_statements):
         (f"/time-entries?week={WEEK}", 2),
         ("/time-entries/returned", 2),
         (f"/team/time?week={WEEK}", 3),
+        ("/team/time/submitted-weeks", 2),
         ("/conversations", 2),
         ("/conversations/{order_id}/messages", 3),
     ],

@@ -143,6 +143,7 @@ def build_time_requests(scenario):
             body=mutation | {"week": WEEK, "entryIds": [scenario.draft_entry.id]}
         ),
         "GET /team/time": SampleRequest(query={"week": WEEK}),
+        "GET /team/time/submitted-weeks": SampleRequest(),
         "POST /team/time/approve": approval,
         "POST /team/time/return": return_request,
         "GET /erp/time-entries": SampleRequest(

@@ -75,6 +75,7 @@ OUTCOMES_BY_ROUTE = {
     "POST /time-entries/{entry_id}/stop": AUTHOR,
     "POST /time-entries/{entry_id}/split": AUTHOR,
     "GET /team/time": LEADS,
+    "GET /team/time/submitted-weeks": LEADS,
     "POST /team/time/approve": TEAM_LEAD,
     "POST /team/time/return": TEAM_LEAD,
     "PUT /erp/teams": OFFICE,

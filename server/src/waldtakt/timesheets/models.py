@@ -44,6 +44,9 @@ class TimeEntry(Base):
         ),
         Index(None, "user_id", "start"),
         Index("ix_time_entries_returned", "user_id", postgresql_where=text("status = 'returned'")),
+        Index(
+            "ix_time_entries_submitted", "user_id", postgresql_where=text("status = 'submitted'")
+        ),
         CheckConstraint('"end" > start', name="end_after_start"),
         CheckConstraint("break_min >= 0 AND duration_min BETWEEN 0 AND 960", name="duration"),
         CheckConstraint("(type = 'machine') = (machine_id IS NOT NULL)", name="machine"),

@@ -1,15 +1,13 @@
 """Submitting entries, and their review by a lead or the office."""
 
-from collections import defaultdict
 from collections.abc import Collection, Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, select, true, update
+from sqlalchemy import ColumnElement, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waldtakt.accounts.models import Role, User
-from waldtakt.accounts.schemas import Colleague
 from waldtakt.database import get_current_time, match_any
 from waldtakt.errors import ApiError, ErrorCode
 from waldtakt.mutations import record_mutation
@@ -18,34 +16,10 @@ from waldtakt.timesheets import schemas
 from waldtakt.timesheets.actor import Actor
 from waldtakt.timesheets.models import TimeEntry, TimeEntryStatus
 from waldtakt.timesheets.queries import (
-    ENTRY_QUERY,
     IS_FINISHED,
-    IS_IN_WEEK,
-    build_week_parameters,
-    read_entries,
 )
 from waldtakt.timesheets.rules import EDITABLE_STATUSES
 from waldtakt.timesheets.weeks import get_week_bounds
-
-PREVIOUS_WORK_END = (
-    select(TimeEntry.end)
-    .where(TimeEntry.user_id == User.id, IS_FINISHED, TimeEntry.start < bindparam("week_start"))
-    .order_by(TimeEntry.start.desc())
-    .limit(1)
-    .scalar_subquery()
-)
-is_reviewed_member = (User.team_id == bindparam("team_id")) & (User.id != bindparam("lead_id"))
-MEMBERS_QUERY = (
-    select(User, PREVIOUS_WORK_END).where(is_reviewed_member).order_by(User.display_name)
-)
-# Given a plain join, PostgreSQL reads the whole company's week instead of each member's.
-member_week = ENTRY_QUERY.where(TimeEntry.user_id == User.id, IS_FINISHED, IS_IN_WEEK).lateral()
-TEAM_WEEK_QUERY = (
-    select(member_week)
-    .join_from(User, member_week, true())
-    .where(is_reviewed_member)
-    .order_by(member_week.c.start)
-)
 
 
 async def change_status(
@@ -159,24 +133,3 @@ async def return_entries(
     return await review_entries(
         session, actor, entry_ids, TimeEntryStatus.RETURNED, return_comment=comment
     )
-
-
-async def read_team_time(
-    session: AsyncSession, lead: User, week: str
-) -> list[schemas.TeamMemberTime]:
-    """List the other team members; a deactivated one only for a week with entries."""
-    parameters = {"team_id": lead.team_id, "lead_id": lead.id, **build_week_parameters(week)}
-    entries_by_user_id = defaultdict(list)
-    for entry in await read_entries(session, TEAM_WEEK_QUERY, **parameters):
-        entries_by_user_id[entry.user_id].append(entry)
-    members = await session.execute(MEMBERS_QUERY, parameters)
-    return [
-        schemas.TeamMemberTime(
-            user=Colleague.model_validate(member),
-            last_synced_at=member.last_synced_at,
-            previous_work_end=previous_work_end,
-            entries=entries_by_user_id[member.id],
-        )
-        for member, previous_work_end in members
-        if member.active or entries_by_user_id[member.id]
-    ]

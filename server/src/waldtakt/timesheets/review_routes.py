@@ -1,7 +1,7 @@
 from fastapi import APIRouter
 
 from waldtakt.accounts.dependencies import AuthenticatedLead
-from waldtakt.timesheets import queries, review, schemas
+from waldtakt.timesheets import queries, review, schemas, team_time
 from waldtakt.timesheets.actor import Actor
 from waldtakt.timesheets.weeks import Week
 from waldtakt.transactions import RequestSession
@@ -13,7 +13,15 @@ router = APIRouter(prefix="/team/time", tags=["timesheets"])
 async def list_team_time(
     session: RequestSession, lead: AuthenticatedLead, week: Week
 ) -> list[schemas.TeamMemberTime]:
-    return await review.read_team_time(session, lead, week)
+    return await team_time.read_team_time(session, lead, week)
+
+
+@router.get("/submitted-weeks")
+async def list_submitted_weeks(
+    session: RequestSession, lead: AuthenticatedLead
+) -> list[schemas.SubmittedWeek]:
+    """List the weeks with entries that wait for this lead's review, oldest first."""
+    return await team_time.read_submitted_weeks(session, lead)
 
 
 @router.post("/approve")

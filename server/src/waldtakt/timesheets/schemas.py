@@ -98,3 +98,8 @@ class TeamMemberTime(Schema):
     last_synced_at: datetime | None
     previous_work_end: datetime | None
     entries: list[TimeEntry]
+
+
+class SubmittedWeek(Schema):
+    week: str
+    person_count: int

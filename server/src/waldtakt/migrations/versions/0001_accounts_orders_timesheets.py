@@ -274,6 +274,13 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("status = 'returned'"),
     )
+    op.create_index(
+        "ix_time_entries_submitted",
+        "time_entries",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'submitted'"),
+    )
     op.create_index(op.f("ix_time_entries_start"), "time_entries", ["start"], unique=False)
     op.create_index(
         op.f("ix_time_entries_user_id_start"), "time_entries", ["user_id", "start"], unique=False
