@@ -1,6 +1,7 @@
 import type { Schemas, TimeEntry } from '@/types/models';
 
 export type TeamMemberTime = Schemas['TeamMemberTime'];
+export type SubmittedWeek = Schemas['SubmittedWeek'];
 export type ReviewState = 'toReview' | 'notSubmitted' | 'reviewed';
 
 export const REVIEW_STATES: ReviewState[] = ['toReview', 'notSubmitted', 'reviewed'];

@@ -1,11 +1,10 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { addWeeks, type Week } from '@/domain/calendar';
-import { filterByReviewState, type TeamMemberTime } from '@/domain/teamReview';
+import type { Week } from '@/domain/calendar';
+import type { SubmittedWeek, TeamMemberTime } from '@/domain/teamReview';
 import { useUserServices } from '@/hooks/useServices';
-import { useCurrentWeek } from '@/hooks/useTimeEntries';
 import { approveEntries, returnEntries } from '@/services/api/timeEntries';
-import { getTeamTimeQuery } from '@/services/queries/timeEntries';
+import { getSubmittedWeeksQuery, getTeamTimeQuery } from '@/services/queries/timeEntries';
 import type { TimeEntry } from '@/types/models';
 
 /** Always stale, so that each pull refetches it while the review is on screen. */
@@ -13,17 +12,9 @@ export function useTeamTime(week: Week): UseQueryResult<TeamMemberTime[]> {
   return useQuery({ ...getTeamTimeQuery(useUserServices(), week), staleTime: 0 });
 }
 
-/** The earlier of the previous and the current week in which people wait for a review. */
-export function useWeekToReview(): { week: Week; personCount: number } {
-  const userServices = useUserServices();
-  const currentWeek = useCurrentWeek();
-  const previousWeek = addWeeks(currentWeek, -1);
-  const select = (members: TeamMemberTime[]) => filterByReviewState(members, 'toReview').length;
-  const previousCount = useQuery({ ...getTeamTimeQuery(userServices, previousWeek), select }).data;
-  const currentCount = useQuery({ ...getTeamTimeQuery(userServices, currentWeek), select }).data;
-
-  if (previousCount) return { week: previousWeek, personCount: previousCount };
-  return { week: currentWeek, personCount: currentCount ?? 0 };
+/** The weeks in which people wait for a review, oldest first. */
+export function useSubmittedWeeks(): SubmittedWeek[] {
+  return useQuery(getSubmittedWeeksQuery(useUserServices())).data ?? [];
 }
 
 /** Online only: each action resolves once the server has answered, and rejects with an AppError. */
@@ -44,6 +35,7 @@ export function useReviewActions(week: Week) {
     await cache.write(queryKey, (members) =>
       members?.map((member) => ({ ...member, entries: member.entries.map(getCurrent) })),
     );
+    void cache.queryClient.invalidateQueries(getSubmittedWeeksQuery(userServices));
   }
 
   return {

@@ -4,13 +4,15 @@ import { useTranslation } from 'react-i18next';
 import ListCard from '@/components/ListCard';
 import ListRow from '@/components/ListRow';
 import { getWeekNumber } from '@/domain/calendar';
-import { useWeekToReview } from '@/hooks/useTeamTime';
+import { useSubmittedWeeks } from '@/hooks/useTeamTime';
+import { useCurrentWeek } from '@/hooks/useTimeEntries';
 
-/** For leads. Opens the review at the week in which people are waiting. */
+/** For leads. Opens the review at the oldest week in which people are waiting. */
 export default function TeamTimeLink() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { week, personCount } = useWeekToReview();
+  const currentWeek = useCurrentWeek();
+  const { week, personCount } = useSubmittedWeeks()[0] ?? { week: currentWeek, personCount: 0 };
   const isWaiting = personCount > 0;
 
   return (

@@ -36,6 +36,33 @@ test('a worker is not offered the review', async () => {
   expect(screen.queryByText('Team time', { includeHiddenElements: true })).toBeNull();
 });
 
+describe('with people waiting in two past weeks', () => {
+  async function openFromDashboard() {
+    const phone = await createTimePhone({ user: buildUser({ role: 'lead' }) });
+    phone.server.on('GET /team/time', () => []);
+    phone.server.on('GET /team/time/submitted-weeks', () => [
+      { week: '2026-W49', personCount: 1 },
+      { week: '2027-W01', personCount: 3 },
+    ]);
+    await renderApp(phone);
+    await pressButton(/Week 49: 1 person to review/);
+  }
+
+  test('the Dashboard opens the older week', async () => {
+    await openFromDashboard();
+
+    expect(screen.getByRole('heading', { name: 'Week 49' })).toBeOnTheScreen();
+  });
+
+  test('the review leads on to the other week', async () => {
+    await openFromDashboard();
+
+    await pressButton(/Week 1: 3 people to review/);
+
+    expect(screen.getByRole('heading', { name: 'Week 1' })).toBeOnTheScreen();
+  });
+});
+
 test('a member who has submitted nothing is listed with the last sync', async () => {
   await renderReview([]);
 

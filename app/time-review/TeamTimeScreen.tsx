@@ -8,10 +8,11 @@ import QueryState from '@/components/QueryState';
 import Screen from '@/components/Screen';
 import SectionTitle from '@/components/SectionTitle';
 import { spacing } from '@/constants/theme';
+import { getWeekNumber } from '@/domain/calendar';
 import { filterByReviewState, REVIEW_STATES } from '@/domain/teamReview';
 import { useIsOnline } from '@/hooks/useSync';
 import { useTapLock } from '@/hooks/useTapLock';
-import { useTeamTime } from '@/hooks/useTeamTime';
+import { useSubmittedWeeks, useTeamTime } from '@/hooks/useTeamTime';
 import type { ScreenProps } from '@/types/routes';
 
 import MemberCard from './MemberCard';
@@ -22,6 +23,7 @@ export default function TeamTimeScreen({ route, navigation }: ScreenProps<'TeamT
   const query = useTeamTime(week);
   const isOnline = useIsOnline();
   const { runLocked, lockStyle } = useTapLock();
+  const otherWeek = useSubmittedWeeks().find((submitted) => submitted.week !== week);
 
   function renderMembers() {
     const members = query.data;
@@ -71,6 +73,16 @@ export default function TeamTimeScreen({ route, navigation }: ScreenProps<'TeamT
   return (
     <Screen title={t('time.review.title')} onRefresh={query.refetch}>
       <WeekNavigator week={week} onChange={(newWeek) => navigation.setParams({ week: newWeek })} />
+      {otherWeek && (
+        <Banner
+          icon="people-outline"
+          title={t('time.review.waiting', {
+            count: otherWeek.personCount,
+            number: getWeekNumber(otherWeek.week),
+          })}
+          onPress={() => navigation.setParams({ week: otherWeek.week })}
+        />
+      )}
       {query.data && !isOnline && (
         <Banner
           tone="neutral"

@@ -46,6 +46,7 @@ function stubReads(server: StubServer, orders: Order[]): void {
     'machines',
     'time-entries',
     'time-entries/returned',
+    'team/time/submitted-weeks',
     'conversations',
     'conversations/*/messages',
     'orders/*/progress',

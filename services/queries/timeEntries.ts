@@ -1,7 +1,7 @@
 import { queryOptions } from '@tanstack/react-query';
 
 import { addWeeks, getWeek, type Week } from '@/domain/calendar';
-import type { TeamMemberTime } from '@/domain/teamReview';
+import type { SubmittedWeek, TeamMemberTime } from '@/domain/teamReview';
 import { isFinished } from '@/domain/timeEntries';
 import type { UserContext } from '@/services/context';
 import { getCurrentUserQuery } from '@/services/queries/accounts';
@@ -36,6 +36,13 @@ export function getTeamTimeQuery({ api }: UserContext, week: Week) {
   return queryOptions({
     queryKey: [TEAM_TIME_KEY, week],
     queryFn: () => api.get<TeamMemberTime[]>('/team/time', { week }),
+  });
+}
+
+export function getSubmittedWeeksQuery({ api }: UserContext) {
+  return queryOptions({
+    queryKey: [TEAM_TIME_KEY, 'submittedWeeks'],
+    queryFn: () => api.get<SubmittedWeek[]>('/team/time/submitted-weeks'),
   });
 }
 
