@@ -4,7 +4,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { OutboxItem } from '@/types/outbox';
 
 import type { Company } from '../company';
-import { getChangedEntryIds, type Ledger, type LedgerRecord } from './ledger';
+import { getChangedEntryIds, type LedgerRecord } from './ledger';
 import { formatBooking } from './liveChecks';
 import { readServerRecords, type Row, type ServerRecords } from './serverRecords';
 
@@ -52,22 +52,25 @@ function getOutcome({ item, isRemoved, isDiscarded }: LedgerRecord): string {
   return item.state === 'refused' || item.state === 'notice' ? item.state : 'blocked';
 }
 
-function* findItemViolations(ledger: Ledger, server: ServerRecords): Generator<string> {
+function* findItemViolations(
+  { ledger, phones }: Company,
+  server: ServerRecords,
+): Generator<string> {
   for (const record of ledger.records.values()) {
     const { item } = record;
     if (getOutcome(record) === 'confirmed' && !isStored(item, server)) {
       yield `Lost: the outbox removed an item that the server lacks: ${JSON.stringify(item)}`;
     }
-    // The user would enter these values again. After an unassignment, even a replay is `not_found`.
-    const isShownAsNotApplied = item.errorCode !== 'not_found' && item.state !== 'waiting';
-    const hasFailed = isShownAsNotApplied && item.state !== 'unconfirmed';
-    if (hasFailed && server.mutations.has(item.id)) {
+    // The user would enter these values again. A user who has lost the order cannot.
+    const hasFailed = item.state === 'refused' || item.state === 'notice';
+    const hasLostOrder = phones.some(({ link }) => link.unassignedEditIds.has(item.id));
+    if (hasFailed && !hasLostOrder && server.mutations.has(item.id)) {
       yield `Applied, but shown as failed: ${JSON.stringify(item)}`;
     }
   }
 }
 
-function* findUnexpectedRows(ledger: Ledger, server: ServerRecords): Generator<string> {
+function* findUnexpectedRows({ ledger }: Company, server: ServerRecords): Generator<string> {
   const authorIdsById = new Map(
     [...ledger.records.values()].flatMap(({ item, createdIds }) =>
       [item.id, ...createdIds].map((id) => [id, item.ownerId]),
@@ -85,7 +88,7 @@ function* findUnexpectedRows(ledger: Ledger, server: ServerRecords): Generator<s
   }
 }
 
-function* findTimeViolations(ledger: Ledger, server: ServerRecords): Generator<string> {
+function* findTimeViolations({ ledger }: Company, server: ServerRecords): Generator<string> {
   const changes = [...ledger.records.values()].flatMap(({ item, isRemoved }) =>
     item.kind === 'time.change' ? [{ ids: getChangedEntryIds(item.payload), isRemoved }] : [],
   );
@@ -111,6 +114,6 @@ export async function findDeliveryViolations(company: Company): Promise<string[]
   const server = await readServerRecords(company);
   for (const record of ledger.records.values()) counters.increment(`item ${getOutcome(record)}`);
   return [findItemViolations, findUnexpectedRows, findTimeViolations].flatMap((findViolations) => [
-    ...findViolations(ledger, server),
+    ...findViolations(company, server),
   ]);
 }
