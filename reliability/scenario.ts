@@ -47,7 +47,8 @@ async function drainOutbox(phone: Phone, account = phone.accounts[0]!): Promise<
     phone.enterForeground();
     const { user } = phone;
     await user?.sync.run();
-    return phone.isOutboxDrained && user?.sync.store.getState().errorCode === null;
+    const hasPulled = user?.sync.store.getState().errorCode === null;
+    return hasPulled && phone.user === user && phone.isOutboxDrained;
   });
 }
 
@@ -56,6 +57,8 @@ async function removeAllFaults(company: Company): Promise<void> {
   for (const phone of company.phones) {
     phone.appProcess.scheduleCrash(Infinity);
     phone.link.removeFaults();
+    // A late 403 `inactive` would sign the user out during the checks.
+    await phone.link.waitForRunningRequests();
     await restartIfCrashed(company, phone);
   }
 }

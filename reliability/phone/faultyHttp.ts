@@ -75,6 +75,6 @@ export function createFaultyHttp(link: Link, appProcess: AppProcess): AxiosInsta
   return axios.create({
     baseURL: link.apiUrl,
     proxy: false,
-    adapter: (config) => appProcess.runStep(() => sendWithFaults(link, config)),
+    adapter: (config) => appProcess.runStep(() => link.trackRequest(sendWithFaults(link, config))),
   });
 }

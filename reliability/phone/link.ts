@@ -31,6 +31,7 @@ export class Link {
   readonly unassignedEditIds = new Set<string>();
   /** Ends the running app's socket. A refusal is what the server does when a token expires. */
   closeSocket: (cause: 'drop' | 'refusal') => void = () => undefined;
+  private readonly runningRequests = new Set<Promise<unknown>>();
 
   constructor(
     readonly apiUrl: string,
@@ -57,6 +58,16 @@ export class Link {
     const claims = { ...JSON.parse(Buffer.from(payload, 'base64url').toString()), exp: 1 };
     const content = `${header}.${Buffer.from(JSON.stringify(claims)).toString('base64url')}`;
     return `${content}.${createHmac('sha256', this.jwtSecret).update(content).digest('base64url')}`;
+  }
+
+  trackRequest<Result>(request: Promise<Result>): Promise<Result> {
+    this.runningRequests.add(request);
+    return request.finally(() => this.runningRequests.delete(request));
+  }
+
+  /** Includes the requests of a crashed app, which the server may still commit. */
+  async waitForRunningRequests(): Promise<void> {
+    await Promise.allSettled(this.runningRequests);
   }
 
   removeFaults(): void {
