@@ -15,7 +15,7 @@ import { expect, test as phoneTest } from './index';
 import { getSceneTime } from './screenshotSetup';
 
 export { DEMO_USERS, expect };
-export { DEMO_ORDERS, DEMO_POSITION } from '@/dev/demo/orders';
+export { DEMO_ORDERS } from '@/dev/demo/orders';
 
 export type ScreenshotOptions = { language: 'de' | 'en'; fontScale: number };
 
