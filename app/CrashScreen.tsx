@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import EmptyState from '@/components/EmptyState';
+import { spacing } from '@/constants/theme';
 import { createStyles } from '@/hooks/useTheme';
 
 /** The error boundaries' fallback. It must render without any provider. */
@@ -24,5 +25,5 @@ export default function CrashScreen({ resetErrorBoundary }: FallbackProps) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  screen: { flex: 1, backgroundColor: colors.background },
+  screen: { flex: 1, padding: spacing.lg, backgroundColor: colors.background },
 }));

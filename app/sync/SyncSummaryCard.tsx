@@ -10,6 +10,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useLastSync, useSyncState } from '@/hooks/useSync';
 
+/** While the state is `synced`, the only items are notices. */
 type Props = { hasItems: boolean };
 
 export default function SyncSummaryCard({ hasItems }: Props) {
@@ -28,7 +29,7 @@ export default function SyncSummaryCard({ hasItems }: Props) {
       </Text>
       <View>
         <Text variant="small" color="textSecondary" align="center">
-          {t(`sync.summary.${state}.hint`)}
+          {t(state === 'synced' && hasItems ? 'sync.noticesHint' : `sync.summary.${state}.hint`)}
         </Text>
         <Text variant="small" color="textSecondary" align="center">
           {lastSyncedAt

@@ -79,6 +79,14 @@ test('Stop within the start minute says that nothing was booked', async () => {
   expect(await screen.findByText(/Nothing was booked/)).toBeOnTheScreen();
 });
 
+test('Stop during a break names the deducted minutes', async () => {
+  await renderOffline({ entries: [buildTimer({ breakStartedAt: buildInstant('09:30') })] });
+
+  await pressButton('Stop');
+
+  expect(await screen.findByText('1:30 h booked · 150 min break')).toBeOnTheScreen();
+});
+
 test('Resume adds the minutes of the break', async () => {
   const timer = buildTimer({ breakMin: 10, breakStartedAt: buildInstant('11:40') });
   const phone = await renderOffline({ entries: [timer] });

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { joinParts, useEntryLabels } from '@/app/time/useEntryLabels';
+import { joinParts, TYPE_ICONS, useEntryLabels } from '@/app/time/useEntryLabels';
 import { getWeek, getWeekNumber } from '@/domain/calendar';
 import { getSavedEntry } from '@/domain/timeEdits';
 import { isFinished } from '@/domain/timeEntries';
@@ -40,7 +40,7 @@ export function useTimeItemDescribers(): ItemDescribers<keyof TimePayloads> {
       const isRepairable = savedEntry !== undefined && errorCode !== 'time_entry_locked';
       const week = getWeek(entry.start, timeZone);
       return {
-        icon: 'time-outline',
+        icon: TYPE_ICONS[entry.type],
         title: joinParts(t(`time.items.${getTitleKey(change)}`), formatStartDate(entry.start)),
         detail: joinParts(
           isFinished(entry)

@@ -28,6 +28,7 @@ export default {
     },
     synced: { title: 'Alles ist gesendet', hint: 'Das Büro hat alle deine Einträge.' },
   },
+  noticesHint: 'Prüfe unten, was nicht übernommen wurde.',
   lastSynced: 'Letzter Abgleich: {{time}}',
   neverSynced: 'Noch kein Abgleich',
   syncNow: 'Jetzt abgleichen',

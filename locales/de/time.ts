@@ -132,7 +132,7 @@ export default {
   },
   correction: {
     title: 'Zeit prüfen',
-    summary: 'Der Timer läuft seit {{start}}. Das sind {{duration}} h.',
+    summary: 'Der Timer läuft seit {{start}}. Das sind {{duration}}\u00a0h.',
     save: 'Stoppen und speichern',
     discard: 'Timer verwerfen',
     discardTitle: 'Diesen Timer verwerfen?',

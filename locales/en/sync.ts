@@ -26,6 +26,7 @@ export default {
     },
     synced: { title: 'Everything is sent', hint: 'The office has all your entries.' },
   },
+  noticesHint: 'Check below what was not applied.',
   lastSynced: 'Last synced: {{time}}',
   neverSynced: 'Not synced yet',
   syncNow: 'Sync now',

@@ -124,7 +124,7 @@ export default {
   },
   correction: {
     title: 'Check your time',
-    summary: 'The timer has been running for {{duration}} h, since {{start}}.',
+    summary: 'The timer has been running for {{duration}}\u00a0h, since {{start}}.',
     save: 'Stop and save',
     discard: 'Discard timer',
     discardTitle: 'Discard this timer?',

@@ -20,7 +20,7 @@ type Props = { editor: EntryEditor; days: Days; choices: Choices };
 
 /**
  * Books the previous working day's entries that are still free on the form's date. Each is its own
- * outbox item, so after an interruption the offer covers exactly the remaining ones.
+ * outbox item, so after an interruption only the remaining ones are offered.
  */
 export default function CopyDayOffer({ editor, days, choices }: Props) {
   const { t } = useTranslation();
@@ -35,9 +35,8 @@ export default function CopyDayOffer({ editor, days, choices }: Props) {
     const orderLabel = editor.getOrderLabel(copy.orderId);
     return orderLabel && isAvailable(copy, choices) ? [{ ...copy, ...orderLabel }] : [];
   });
-  // A day with one entry is already in the fields.
-  if (!previousDay || previousDay.entries.length < 2) return null;
-  if (inputs.length === 0 || inputs.length < copies.length) return null;
+  // A single free entry is what the fields propose.
+  if (!previousDay || copies.length < 2 || inputs.length < copies.length) return null;
 
   const totalMin = inputs.reduce((sum, input) => sum + getDurationMin(input), 0);
   const isWholeDay = inputs.length === previousDay.entries.length;

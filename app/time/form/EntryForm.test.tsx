@@ -165,6 +165,15 @@ describe('repeating a day with three entries', () => {
 
     expect(getQueuedPayloads(phone).map(({ entry }) => entry)).toMatchObject(buildDay());
   });
+
+  test('proposes the last entry in the fields when only that one is missing', async () => {
+    const bookedIntervals = [...buildDay('2027-01-08'), ...buildDay().slice(0, 2)];
+    const phone = await renderNewEntry(bookedIntervals.map(buildTimeEntry));
+
+    await pressButton('Save');
+
+    expect(getQueuedPayloads(phone)).toMatchObject([{ entry: buildInterval('12:30', '16:00') }]);
+  });
 });
 
 describe('an entry that the server refused for an overlap unknown to the phone', () => {

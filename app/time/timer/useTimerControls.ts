@@ -13,7 +13,7 @@ import { useCurrentWeek, useRunningTimer, useTimeEntries } from '@/hooks/useTime
 import { useToast } from '@/hooks/useToast';
 import type { Order, TimeEntry } from '@/types/models';
 
-import { toOrderLabel } from '../useEntryLabels';
+import { joinParts, toOrderLabel, useEntryLabels } from '../useEntryLabels';
 import { useResumeOffer } from './useResumeOffer';
 
 /** `order` is missing when the timer only changes between Work and a machine. */
@@ -28,6 +28,7 @@ export function useTimerControls() {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const { formatDuration } = useFormat();
+  const { formatBreak } = useEntryLabels();
   const { showToast, showError } = useToast();
   const actions = useTimeActions();
   const offerResume = useResumeOffer();
@@ -66,7 +67,9 @@ export function useTimerControls() {
 
       const duration = formatDuration(getDurationMin(values));
       if (getMinutesBetween(values.start, values.end) > 0) {
-        showToast(t(nextTarget ? 'time.timer.switched' : 'time.timer.booked', { duration }));
+        const result = t(nextTarget ? 'time.timer.switched' : 'time.timer.booked', { duration });
+        // A forgotten Resume deducts the whole afternoon, so the break is named.
+        showToast(joinParts(result, formatBreak(values.breakMin)));
       } else if (!nextTarget) {
         showToast(t('time.timer.nothingBooked'));
       }
