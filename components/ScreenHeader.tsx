@@ -68,6 +68,6 @@ const useStyles = createStyles(({ colors }) => ({
   },
   side: { flexGrow: 1000, flexBasis: touchTarget.minimum, maxWidth: SIDE_WIDTH },
   logo: { paddingLeft: spacing.md },
-  title: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.xs },
+  title: { flexGrow: 1, flexShrink: 1, minWidth: 0, paddingHorizontal: spacing.xs },
   trailing: { minWidth: SIDE_WIDTH, alignItems: 'flex-end' },
 }));
