@@ -142,8 +142,10 @@ test('team review without data', async ({ phone, t, capture }) => {
   await phone.getButton(t('common.retry')).click();
   await expect(phone.getByText(t('time.review.emptyTitle'))).toBeVisible();
   await capture('team-time-empty');
+  await phone.context.unroute('**/team/time?*');
   await phone.goOffline();
   await phone.getButton(t('time.week.next')).click();
+  await expect(phone.getByText(t('time.review.offlineHint'))).toBeVisible();
   await capture('team-time-never-loaded');
 });
 
