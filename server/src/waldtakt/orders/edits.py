@@ -18,6 +18,8 @@ from waldtakt.realtime import announce_change
 
 # An order's chat shows its title, and is listed depending on its status.
 CONVERSATION_FIELDS = {"title", "status"}
+# Bounds the memory that a flush needs for its statements and their results.
+EDITS_PER_FLUSH = 1_000
 
 
 @dataclass(frozen=True)
@@ -117,13 +119,7 @@ def announce_edits(session: AsyncSession, edits: Sequence[OrderEdit]) -> None:
     announce_change(session, "conversations", colleague_user_ids | conversation_user_ids)
 
 
-async def save_order_edits(session: AsyncSession, edits: Sequence[OrderEdit]) -> list[Order]:
-    """Apply the edits and return the orders that were created or changed.
-
-    An edit that repeats the stored values leaves its order, including `rev`, untouched.
-    """
-    edits = [edit for edit in edits if edit.has_effect()]
-    announce_edits(session, edits)
+async def flush_edits(session: AsyncSession, edits: Sequence[OrderEdit]) -> None:
     now = get_current_time()
     assignments = []
     for edit in edits:
@@ -136,4 +132,15 @@ async def save_order_edits(session: AsyncSession, edits: Sequence[OrderEdit]) ->
         set_committed_value(edit.order, "assignee_ids", sorted(crew))
     await session.flush()
     await save_assignments(session, assignments)
+
+
+async def save_order_edits(session: AsyncSession, edits: Sequence[OrderEdit]) -> list[Order]:
+    """Apply the edits and return the orders that were created or changed.
+
+    An edit that repeats the stored values leaves its order, including `rev`, untouched.
+    """
+    edits = [edit for edit in edits if edit.has_effect()]
+    announce_edits(session, edits)
+    for start in range(0, len(edits), EDITS_PER_FLUSH):
+        await flush_edits(session, edits[start : start + EDITS_PER_FLUSH])
     return [edit.order for edit in edits]
