@@ -70,6 +70,7 @@ def count_queries(client, sql_statements):
         ("/time-entries/returned", 2),
         (f"/team/time?week={WEEK}", 3),
         ("/team/time/submitted-weeks", 2),
+        ("/team/time/submitted-weeks", 2),
         ("/conversations", 2),
         ("/conversations/{order_id}/messages", 3),
     ],
@@ -82,7 +83,7 @@ async def test_read_has_a_constant_query_count(count_queries, path, expected_cou
     await create_entries(lead, order, record_count, TimeEntryStatus.RETURNED)
     for user in workers:
         await create_machine()
-        await create_time_entry(user, order)
+        await create_time_entry(user, order, status="submitted")
         await create_message(user, order.id)
         await create_message(user, (await create_order(lead, *workers)).id)
         await create_progress(user, order, photoUrls=[await create_photo(user)])
