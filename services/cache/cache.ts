@@ -1,4 +1,10 @@
-import { QueryClient, type DataTag, type QueryFilters, type QueryKey } from '@tanstack/react-query';
+import {
+  hashKey,
+  QueryClient,
+  type DataTag,
+  type QueryFilters,
+  type QueryKey,
+} from '@tanstack/react-query';
 
 import type { FileStore } from '@/types/adapters/core';
 
@@ -54,7 +60,9 @@ export async function openCache(files: FileStore, directory: string): Promise<Ca
     invalidate,
     getCancelledReadCount: () => cancelledReadCount,
     async write<Data>(queryKey: QueryKey, update: (data: Data | undefined) => Data | undefined) {
-      const filters = { queryKey, exact: true };
+      // The filter `exact` would hash the key again for each of several hundred cached queries.
+      const queryHash = hashKey(queryKey);
+      const filters: QueryFilters = { predicate: (query) => query.queryHash === queryHash };
       if (queryClient.getQueryState(queryKey)?.fetchStatus === 'fetching') cancelledReadCount += 1;
       await queryClient.cancelQueries(filters);
       const state = queryClient.getQueryState(queryKey);
