@@ -70,7 +70,6 @@ def count_queries(client, sql_statements):
         ("/time-entries/returned", 2),
         (f"/team/time?week={WEEK}", 3),
         ("/team/time/submitted-weeks", 2),
-        ("/team/time/submitted-weeks", 2),
         ("/conversations", 2),
         ("/conversations/{order_id}/messages", 3),
     ],
