@@ -40,7 +40,8 @@ export default function ConfirmProvider({ children }: Props) {
         >
           <View style={styles.scrim}>
             <View role="alertdialog" aria-label={request.title} style={styles.dialog}>
-              <ScrollView contentContainerStyle={styles.texts}>
+              {/* The buttons scroll with the text, so that a warning cannot be confirmed unseen. */}
+              <ScrollView contentContainerStyle={styles.content}>
                 <Text role="heading" variant="heading">
                   {request.title}
                 </Text>
@@ -51,17 +52,18 @@ export default function ConfirmProvider({ children }: Props) {
                     <Text style={styles.detailText}>{detail}</Text>
                   </View>
                 ))}
+                <Button
+                  label={request.confirmLabel}
+                  variant={request.destructive ? 'danger' : 'primary'}
+                  onPress={() => handleAnswer(true)}
+                  style={styles.confirmButton}
+                />
+                <Button
+                  label={request.cancelLabel ?? t('common.cancel')}
+                  variant="secondary"
+                  onPress={() => handleAnswer(false)}
+                />
               </ScrollView>
-              <Button
-                label={request.confirmLabel}
-                variant={request.destructive ? 'danger' : 'primary'}
-                onPress={() => handleAnswer(true)}
-              />
-              <Button
-                label={request.cancelLabel ?? t('common.cancel')}
-                variant="secondary"
-                onPress={() => handleAnswer(false)}
-              />
             </View>
           </View>
         </Modal>
@@ -79,16 +81,15 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     backgroundColor: colors.scrim,
   },
   dialog: {
-    gap: spacing.sm,
     width: '100%',
     maxWidth: 400,
     maxHeight: '85%',
-    padding: spacing.xl,
     borderRadius: radius.sheet,
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },
-  texts: { gap: spacing.sm, paddingBottom: spacing.md },
+  content: { gap: spacing.sm, padding: spacing.xl },
+  confirmButton: { marginTop: spacing.md },
   detail: { flexDirection: 'row', gap: spacing.sm },
   detailText: { flex: 1 },
 }));

@@ -5,7 +5,7 @@ import Icon, { type IconName } from '@/components/Icon';
 import IconCircle from '@/components/IconCircle';
 import Text from '@/components/Text';
 import Touchable from '@/components/Touchable';
-import { spacing, touchTarget, type Tone } from '@/constants/theme';
+import { ROW_TITLE_MAX_FONT_SCALE, spacing, touchTarget, type Tone } from '@/constants/theme';
 
 type Props = Pick<PressableProps, 'role' | 'aria-label' | 'aria-checked' | 'aria-expanded'> & {
   title: string;
@@ -36,7 +36,9 @@ export default function ListRow({
     <>
       {leading ?? (icon && <IconCircle icon={icon} tone={tone} />)}
       <View style={styles.texts}>
-        <Text variant="strong">{title}</Text>
+        <Text variant="strong" maxFontSizeMultiplier={ROW_TITLE_MAX_FONT_SCALE}>
+          {title}
+        </Text>
         {!!subtitle && (
           <Text variant="small" color="textSecondary">
             {subtitle}

@@ -88,6 +88,9 @@ export const touchTarget = { minimum: 48, primary: 56 } as const;
 /** Font scale cap for headers, tabs and large figures, which cannot wrap. */
 export const COMPACT_MAX_FONT_SCALE = 1.3;
 
+/** Beyond this, a long German compound no longer fits on one line of a list row. */
+export const ROW_TITLE_MAX_FONT_SCALE = 1.75;
+
 export const typography = {
   caption: { fontSize: 13, lineHeight: 18, fontWeight: '400' },
   captionStrong: { fontSize: 13, lineHeight: 18, fontWeight: '600' },

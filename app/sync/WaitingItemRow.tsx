@@ -1,10 +1,13 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import Icon from '@/components/Icon';
 import IconButton from '@/components/IconButton';
 import ListRow from '@/components/ListRow';
 import Text from '@/components/Text';
+import { spacing } from '@/constants/theme';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import type { ItemDescription, OutboxItem } from '@/types/outbox';
 
 type Props = { item: OutboxItem; description: ItemDescription; onRetry: () => unknown };
@@ -17,30 +20,34 @@ export default function WaitingItemRow({
 }: Props) {
   const { t } = useTranslation();
   const { getCodeMessage } = useErrorMessage();
+  const isNarrow = useIsNarrow();
+  const isUnconfirmed = item.state === 'unconfirmed';
 
   return (
     <ListRow
-      icon={icon}
+      icon={isNarrow ? undefined : icon}
       title={title}
       subtitle={detail}
-      trailing={
-        item.state === 'unconfirmed' ? (
+      trailing={!isUnconfirmed && <Icon name="time-outline" size={20} color="textSecondary" />}
+    >
+      {isUnconfirmed && (
+        <View style={styles.failure}>
+          <Text variant="label" color="warning" style={styles.message}>
+            {item.errorCode && getCodeMessage(item.errorCode)}
+          </Text>
           <IconButton
             variant="secondary"
             icon="refresh"
             label={t('sync.retryItem', { title })}
             onPress={onRetry}
           />
-        ) : (
-          <Icon name="time-outline" size={20} color="textSecondary" />
-        )
-      }
-    >
-      {item.errorCode && (
-        <Text variant="label" color="warning">
-          {getCodeMessage(item.errorCode)}
-        </Text>
+        </View>
       )}
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({
+  failure: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginTop: spacing.xs },
+  message: { flex: 1 },
+});

@@ -5,7 +5,7 @@ import Icon, { type IconName } from '@/components/Icon';
 import IconCircle from '@/components/IconCircle';
 import Text from '@/components/Text';
 import Touchable from '@/components/Touchable';
-import { spacing, type ColorName } from '@/constants/theme';
+import { ROW_TITLE_MAX_FONT_SCALE, spacing, type ColorName } from '@/constants/theme';
 import type { LocalTimeEntry } from '@/domain/timeChanges';
 import type { Interval } from '@/domain/timeEntries';
 import { useFormat } from '@/hooks/useFormat';
@@ -20,9 +20,6 @@ type Props = {
 };
 
 type Mark = { icon: IconName; color: ColorName };
-
-/** Beyond this, a long German compound no longer fits on one line. */
-const TITLE_MAX_FONT_SCALE = 1.75;
 
 const STATUS_MARKS: Record<TimeEntry['status'], Mark> = {
   draft: { icon: 'create-outline', color: 'textSecondary' },
@@ -46,7 +43,11 @@ export default function EntryRow({ entry, onPress }: Props) {
       )}
       <View style={styles.texts}>
         <View style={isNarrow ? styles.wrappingLine : styles.titleLine}>
-          <Text variant="strong" maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE} style={styles.text}>
+          <Text
+            variant="strong"
+            maxFontSizeMultiplier={ROW_TITLE_MAX_FONT_SCALE}
+            style={styles.text}
+          >
             {entry.orderTitle}
           </Text>
           <Text variant="strong" tabular style={isRefused && styles.refused}>
