@@ -24,6 +24,27 @@ test('a worker assigned to 2 of 5 orders sees exactly those 2', async ({ office,
   await expect(phone.getByText(/^Thinning [12]$/)).toHaveCount(2);
 });
 
+test('the list keeps its rows when it is filtered right after each return', async ({
+  office,
+  phone,
+}) => {
+  const worker = await office.createUser();
+  for (const letter of 'abcdefgh') {
+    await office.createOrder({ title: `Thinning ${letter.repeat(5)}`, assignees: [worker] });
+  }
+  await phone.signIn(worker);
+  await phone.openTab(/Orders/);
+
+  for (const searchText of ['ccccc', 'Larch', 'ccccc', 'Larch', 'ccccc', 'Larch', 'Larch']) {
+    await phone.getByText('Thinning aaaaa').click();
+    await getButton(phone, 'Back').click();
+    await getField(phone, 'Search number or title').fill(searchText);
+    await getField(phone, 'Search number or title').fill('');
+  }
+
+  await expect(phone.getByText(/^Thinning/)).toHaveCount(8);
+});
+
 test('a worker has no New order button', async ({ office, phone }) => {
   const worker = await office.createUser();
   await office.createOrder({ assignees: [worker] });

@@ -16,13 +16,11 @@ import OrderFilters from './OrderFilters';
 
 type Props = { orders: LocalOrder[]; isLead: boolean };
 
-function renderOrder({ item }: { item: LocalOrder }) {
-  return (
-    <View style={styles.item}>
-      <OrderCard order={item} />
-    </View>
-  );
-}
+/**
+ * The "no match" state is a row, so that the list always keeps one measured row. FlashList measures
+ * rows as 0 high while their screen is hidden, and stays blank if it has only that estimate.
+ */
+const NO_MATCH_ROWS = [null];
 
 export default function OrderList({ orders, isLead }: Props) {
   const { t } = useTranslation();
@@ -42,6 +40,24 @@ export default function OrderList({ orders, isLead }: Props) {
     setStatus(null);
   }
 
+  function renderRow({ item: order }: { item: LocalOrder | null }) {
+    if (!order) {
+      return (
+        <EmptyState
+          icon="search-outline"
+          title={t('orders.noMatchTitle')}
+          hint={t('orders.noMatchHint')}
+          action={{ label: t('orders.showAll'), onPress: handleReset }}
+        />
+      );
+    }
+    return (
+      <View style={styles.item}>
+        <OrderCard order={order} />
+      </View>
+    );
+  }
+
   if (orders.length === 0) {
     return (
       <RefreshableScrollView contentContainerStyle={isLead && styles.aboveButton}>
@@ -57,9 +73,9 @@ export default function OrderList({ orders, isLead }: Props) {
 
   return (
     <RefreshableList
-      data={visibleOrders}
-      keyExtractor={(order) => order.id}
-      renderItem={renderOrder}
+      data={visibleOrders.length > 0 ? visibleOrders : NO_MATCH_ROWS}
+      keyExtractor={(order) => order?.id ?? 'no-match'}
+      renderItem={renderRow}
       ListHeaderComponent={
         <OrderFilters
           matches={matches}
@@ -67,14 +83,6 @@ export default function OrderList({ orders, isLead }: Props) {
           status={status}
           onSearchTextChange={setSearchText}
           onStatusChange={setStatus}
-        />
-      }
-      ListEmptyComponent={
-        <EmptyState
-          icon="search-outline"
-          title={t('orders.noMatchTitle')}
-          hint={t('orders.noMatchHint')}
-          action={{ label: t('orders.showAll'), onPress: handleReset }}
         />
       }
       keyboardDismissMode="on-drag"
