@@ -74,13 +74,13 @@ export default function ZoomableImage({ uri, label }: Props) {
       </GestureDetector>
       <View style={styles.buttons}>
         <IconButton
-          variant="media"
+          variant="surface"
           icon="add"
           label={t('photos.zoomIn')}
           onPress={() => zoomBy(BUTTON_ZOOM_FACTOR)}
         />
         <IconButton
-          variant="media"
+          variant="surface"
           icon="remove"
           label={t('photos.zoomOut')}
           onPress={() => zoomBy(1 / BUTTON_ZOOM_FACTOR)}

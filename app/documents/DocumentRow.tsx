@@ -37,6 +37,7 @@ export default function DocumentRow({ document, isOrderDone, onPress }: Props) {
   const { t } = useTranslation();
   const { formatDay, timeZone } = useFormat();
   const isOnline = useIsOnline();
+  // A long file name then needs the width of the icon and the chevron.
   const isNarrow = useIsNarrow();
   const sizeText = useFileSizeText(document.sizeBytes);
   const { isSaved, hasFailed, percent } = useDocumentDownload(document);
@@ -55,6 +56,7 @@ export default function DocumentRow({ document, isOrderDone, onPress }: Props) {
   return (
     <ListRow
       icon={isNarrow ? undefined : KIND_ICONS[getDocumentKind(document)]}
+      trailing={isNarrow ? false : undefined}
       title={document.name}
       subtitle={`${sizeText} · ${formatDay(getLocalDate(document.uploadedAt, timeZone), 'short')}`}
       onPress={onPress}

@@ -33,7 +33,7 @@ export default function EditOrderScreen({ navigation, route }: ScreenProps<'Edit
       createdBy={order.createdBy}
       initialFields={initialOrder}
       onSave={handleSave}
-      onSaved={() => navigation.goBack()}
+      onSaved={() => navigation.popTo('OrderDetail', { orderId: order.id, savedAt: Date.now() })}
     />
   );
 }

@@ -38,7 +38,7 @@ export default function NewOrderScreen({ navigation }: ScreenProps<'NewOrder'>) 
         assigneeIds: [user.id],
       }}
       onSave={(fields) => createOrder(orderId, fields)}
-      onSaved={() => navigation.replace('OrderDetail', { orderId })}
+      onSaved={() => navigation.replace('OrderDetail', { orderId, savedAt: Date.now() })}
     />
   );
 }

@@ -19,7 +19,7 @@ const TAB_CONTENT = {
 };
 
 export default function OrderDetailScreen({ navigation, route }: ScreenProps<'OrderDetail'>) {
-  const { orderId, tab = 'overview' } = route.params;
+  const { orderId, tab = 'overview', savedAt } = route.params;
   const { order, query } = useOrder(orderId);
   const { formatOrderNumber } = useOrderFormat();
 
@@ -31,7 +31,7 @@ export default function OrderDetailScreen({ navigation, route }: ScreenProps<'Or
       title={formatOrderNumber(order)}
       scroll={false}
       top={<OrderTabs value={tab} onChange={(newTab) => navigation.setParams({ tab: newTab })} />}
-      footer={<OrderActions order={order} />}
+      footer={<OrderActions order={order} savedAt={savedAt} />}
     >
       <TabContent key={orderId} order={order} />
     </Screen>

@@ -5,6 +5,8 @@ import { fillField, pressButton } from '@/dev/testing/interactions';
 import { createTestPhone } from '@/dev/testing/phone';
 import { getOutboxItems, renderOrderDetail } from '@/dev/testing/renderOrder';
 
+afterEach(() => jest.useRealTimers());
+
 function createPhone() {
   return createTestPhone({ orders: [buildOrder({ doneVolumeM3: 100 })] });
 }
@@ -73,9 +75,21 @@ describe('fields', () => {
   test('the form is empty again after saving', async () => {
     await saveWithNote(await openForm());
 
+    await pressButton('Back');
+    await pressButton(/Spruce thinning/);
     await pressButton('Add progress');
 
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('');
+  });
+
+  test('the second half of a double tap on Save does not reach the timer button', async () => {
+    const phone = await openForm();
+    jest.useFakeTimers();
+    await saveWithNote(phone);
+
+    await pressButton('Start timer');
+
+    expect(getOutboxItems(phone)).toMatchObject([{ kind: 'progress.create' }]);
   });
 });
 

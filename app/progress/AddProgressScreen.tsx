@@ -40,7 +40,8 @@ export default function AddProgressScreen({ navigation, route }: ScreenProps<'Ad
     } catch (error) {
       return showError(error);
     }
-    if (isNewEntry) navigation.popTo('OrderDetail', { orderId, tab: 'progress' });
+    if (isNewEntry)
+      navigation.popTo('OrderDetail', { orderId, tab: 'progress', savedAt: Date.now() });
     else navigation.goBack();
   });
 

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -23,6 +24,7 @@ type Props = { order: Order };
 
 export default function ProgressTab({ order }: Props) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { timeZone, formatDay } = useFormat();
   const { entries, isComplete, query } = useProgress(order.id);
   const isOnline = useIsOnline();
@@ -36,6 +38,12 @@ export default function ProgressTab({ order }: Props) {
             icon="trending-up-outline"
             title={t('progress.emptyTitle')}
             hint={t('progress.emptyHint')}
+            action={{
+              label: t('progress.addFirst'),
+              icon: 'add',
+              onPress: () =>
+                navigation.navigate('AddProgress', { orderId: order.id, orderTitle: order.title }),
+            }}
           />
         ) : (
           <QueryState query={query} />

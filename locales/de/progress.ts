@@ -2,7 +2,8 @@ import type en from '@/locales/en/progress';
 
 export default {
   emptyTitle: 'Noch kein Fortschritt',
-  emptyHint: 'Tippe unten auf + und halte mit Mengen und Fotos fest, was fertig ist.',
+  emptyHint: 'Halte mit Mengen und Fotos fest, was fertig ist.',
+  addFirst: 'Ersten Eintrag erfassen',
   incomplete: 'Frühere Einträge werden geladen, sobald du Empfang hast',
   resolve: 'Ändern oder verwerfen',
   item_zero: 'Fortschritt',

@@ -1,6 +1,7 @@
 export default {
   emptyTitle: 'No progress yet',
-  emptyHint: 'Tap + below to record what is done, with quantities and photos.',
+  emptyHint: 'Record what is done, with quantities and photos.',
+  addFirst: 'Add the first entry',
   incomplete: 'Earlier entries load as soon as you have signal',
   resolve: 'Edit or discard',
   item_zero: 'Progress',

@@ -4,7 +4,8 @@ import type { Photo } from '../photos';
 export type OrderTab = 'overview' | 'documents' | 'map' | 'progress';
 
 export type OrderRoutes = {
-  OrderDetail: { orderId: string; tab?: OrderTab };
+  /** `savedAt` is set by a form that leads here after saving, in ms since the epoch. */
+  OrderDetail: { orderId: string; tab?: OrderTab; savedAt?: number };
   NewOrder: undefined;
   EditOrder: { orderId: string };
   /** With `refusedItemId`, the form repairs that outbox item. */

@@ -101,7 +101,7 @@ const useStyles = createStyles(({ colors }) => ({
     paddingBottom: spacing.lg,
     borderWidth: 1,
     borderColor: colors.inputBorder,
-    borderRadius: touchTarget.primary / 2,
+    borderRadius: spacing.xl,
     fontSize: typography.body.fontSize,
     color: colors.text,
     // The border shows the focus.

@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import Button from '@/components/Button';
 import Text from '@/components/Text';
+import { spacing } from '@/constants/theme';
 import { getNextStatuses } from '@/domain/orderStatus';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
@@ -49,7 +51,7 @@ export default function ChangeStatusButton({ order }: Props) {
 
   if (nextStatuses.length === 0) {
     return (
-      <Text variant="caption" color="textSecondary">
+      <Text variant="caption" color="textSecondary" style={styles.hint}>
         {t('orders.reopenHint')}
       </Text>
     );
@@ -58,3 +60,5 @@ export default function ChangeStatusButton({ order }: Props) {
     <Button variant="text" label={t('orders.changeStatus')} onPress={() => void selectStatus()} />
   );
 }
+
+const styles = StyleSheet.create({ hint: { marginVertical: spacing.xs } });

@@ -85,7 +85,7 @@ export default function SummaryCard({ order }: Props) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs },
-  statusRow: { minHeight: touchTarget.minimum },
+  statusRow: { alignContent: 'center', minHeight: touchTarget.minimum },
   progressRow: { paddingVertical: spacing.xs },
   quantities: {
     flexDirection: 'row',
