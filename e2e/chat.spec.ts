@@ -3,7 +3,7 @@ import type { Schemas } from '@/scripts/lib/apiClient';
 import { expect, type Office, test, type TestUser } from './support';
 import { pickOption } from './support/actionSheet';
 import { openChat, postMessages, sendMessage } from './support/chat';
-import { createOrder, getButton, getField, openOrder } from './support/orders';
+import { createOrder, openOrder } from './support/orders';
 
 async function createCrew(office: Office) {
   const anna = await office.createUser({ displayName: 'Anna Keller', role: 'lead' });
@@ -32,7 +32,7 @@ test('a message in the order chat reaches the crew within 5 s, under the order h
   await Promise.all([phone.signIn(anna), jonasPhone.signIn(jonas)]);
   await openChat(jonasPhone, order.title);
   await openOrder(phone);
-  await getButton(phone, 'Order chat').click();
+  await phone.getButton('Order chat').click();
 
   await sendMessage(phone, 'The truck comes at 14:00.');
 
@@ -45,7 +45,7 @@ test('a message in an order created offline arrives after the order', async ({ o
   await phone.signIn(lead);
   await phone.goOffline();
   await createOrder(phone, 'Windthrow salvage');
-  await getButton(phone, 'Order chat').click();
+  await phone.getButton('Order chat').click();
   await sendMessage(phone, 'Bring the winch.');
   await expect(phone.getByText('Number pending · Windthrow salvage')).toBeVisible();
 
@@ -78,16 +78,16 @@ test('a photo with a caption shows on the other phone', async ({ office, phone, 
   const annaPhone = await openPhone();
   await Promise.all([phone.signIn(jonas), annaPhone.signIn(anna)]);
   await openChat(phone, order.title);
-  await getButton(phone, 'Add photo').click();
+  await phone.getButton('Add photo').click();
   await pickOption(phone.page, 'Camera');
-  await getButton(phone, 'Take photo').click();
-  await getButton(phone, 'Done').click();
+  await phone.getButton('Take photo').click();
+  await phone.getButton('Done').click();
 
   await sendMessage(phone, 'The pile is ready.');
 
   await openChat(annaPhone, order.title);
   await expect(annaPhone.getByText('The pile is ready.', { exact: true })).toBeVisible();
-  const image = getButton(annaPhone, 'Open photo from Jonas Becker').locator('img');
+  const image = annaPhone.getButton('Open photo from Jonas Becker').locator('img');
   await expect(image).toHaveJSProperty('complete', true);
   await expect(image).not.toHaveJSProperty('naturalWidth', 0);
 });
@@ -99,12 +99,12 @@ test('new messages count as unread on the Dashboard and the tab until they are o
   const { anna, jonas, order } = await createCrew(office);
   await phone.signIn(jonas);
   await postMessages(office, anna, order.id, createTexts(2));
-  await expect(getButton(phone, '2 unread messages')).toBeVisible();
+  await expect(phone.getButton('2 unread messages')).toBeVisible();
   await expect(phone.page.getByRole('tab', { name: 'Chats, 2 unread' })).toBeVisible();
 
   await openChat(phone, order.title);
   await expect(phone.page.getByRole('heading', { name: '2 unread messages' })).toBeVisible();
-  await getButton(phone, 'Back').click();
+  await phone.getButton('Back').click();
 
   await expect(phone.page.getByRole('tab', { name: 'Chats', exact: true })).toBeVisible();
 });
@@ -118,8 +118,8 @@ test("a lead's new direct chat shows Read once the colleague opens it", async ({
   const jonasPhone = await openPhone();
   await Promise.all([phone.signIn(anna), jonasPhone.signIn(jonas)]);
   await phone.openTab(/Chats/);
-  await getButton(phone, 'New chat').click();
-  await getButton(phone, /Jonas Becker/).click();
+  await phone.getButton('New chat').click();
+  await phone.getButton(/Jonas Becker/).click();
   await sendMessage(phone, 'Call me, please.');
   await expect(phone.getByText(/ · Sent$/)).toBeVisible();
 
@@ -138,7 +138,7 @@ test('a removed member loses the open chat at once', async ({ office, phone }) =
   await office.updateOrder(order, { assignees: [anna] });
 
   await expect(phone.getByText('You are no longer in this chat')).toBeVisible();
-  await getButton(phone, 'Show chats').click();
+  await phone.getButton('Show chats').click();
   await expect(phone.getByText(office.team.name)).toBeVisible();
   await expect(phone.getByText(/gate code/)).toHaveCount(0);
 });
@@ -156,7 +156,7 @@ test('a chat opens at the first unread message and is read only at its end', asy
   await openChat(phone, order.title);
 
   await expect(phone.page.getByRole('heading', { name: '30 unread messages' })).toBeInViewport();
-  await getButton(phone, 'Go to the newest message, 30 unread').click();
+  await phone.getButton('Go to the newest message, 30 unread').click();
   await expect(phone.getByText('Pile 60', { exact: true })).toBeInViewport();
   await expect
     .poll(() => api.get('/conversations'))
@@ -173,7 +173,7 @@ test('after 250 missed messages all count as unread and the oldest load on scrol
   await phone.goOffline();
   await postMessages(office, anna, order.id, createTexts(250));
   await phone.goOnline();
-  await expect(getButton(phone, '250 unread messages')).toBeVisible();
+  await expect(phone.getButton('250 unread messages')).toBeVisible();
   await openChat(phone, order.title);
   await phone.getByText('Pile 250', { exact: true }).hover();
 
@@ -199,10 +199,10 @@ test('a draft survives a restart', async ({ office, phone }) => {
   const { jonas, order } = await createCrew(office);
   await phone.signIn(jonas);
   await openChat(phone, order.title);
-  await getField(phone, 'Message').fill('Trail 4 is');
+  await phone.getField('Message').fill('Trail 4 is');
 
   await phone.restart();
 
   await openChat(phone, order.title);
-  await expect(getField(phone, 'Message')).toHaveValue('Trail 4 is');
+  await expect(phone.getField('Message')).toHaveValue('Trail 4 is');
 });

@@ -1,13 +1,6 @@
 import { expect, test } from './support';
 import { pickOption } from './support/actionSheet';
-import {
-  addProgress,
-  changeStatus,
-  createOrder,
-  getButton,
-  getField,
-  openOrder,
-} from './support/orders';
+import { addProgress, changeStatus, createOrder, openOrder } from './support/orders';
 
 test('a worker assigned to 2 of 5 orders sees exactly those 2', async ({ office, phone }) => {
   const worker = await office.createUser();
@@ -37,9 +30,9 @@ test('the list keeps its rows when it is filtered right after each return', asyn
 
   for (const searchText of ['ccccc', 'Larch', 'ccccc', 'Larch', 'ccccc', 'Larch', 'Larch']) {
     await phone.getByText('Thinning aaaaa').click();
-    await getButton(phone, 'Back').click();
-    await getField(phone, 'Search number or title').fill(searchText);
-    await getField(phone, 'Search number or title').fill('');
+    await phone.getButton('Back').click();
+    await phone.getField('Search number or title').fill(searchText);
+    await phone.getField('Search number or title').fill('');
   }
 
   await expect(phone.getByText(/^Thinning/)).toHaveCount(8);
@@ -52,8 +45,8 @@ test('a worker has no New order button', async ({ office, phone }) => {
 
   await phone.openTab(/Orders/);
 
-  await expect(getField(phone, 'Search number or title')).toBeVisible();
-  await expect(getButton(phone, 'New order')).toHaveCount(0);
+  await expect(phone.getField('Search number or title')).toBeVisible();
+  await expect(phone.getButton('New order')).toHaveCount(0);
 });
 
 test("a lead's new order is open, has the source field and opens", async ({ office, phone }) => {
@@ -79,12 +72,12 @@ test('an order created offline syncs with its timer, progress and photos', async
   await createOrder(phone, 'Windthrow salvage');
   await expect(phone.page.getByRole('heading', { name: 'Number pending' })).toBeVisible();
   await addProgress(phone, { volume: '25', photoCount: 2 });
-  await getButton(phone, 'Back').click();
+  await phone.getButton('Back').click();
   await phone.openTab(/Today/);
-  await getButton(phone, 'Start timer for Windthrow salvage').click();
-  await getButton(phone, 'Stop').waitFor();
+  await phone.getButton('Start timer for Windthrow salvage').click();
+  await phone.getButton('Stop').waitFor();
   await phone.advanceClock(30);
-  await getButton(phone, 'Stop').click();
+  await phone.getButton('Stop').click();
   await expect(phone.getByText('Offline · 4')).toBeVisible();
 
   await phone.goOnline();
@@ -148,7 +141,7 @@ test('a change that lost a conflict can be applied again', async ({ office, phon
   await office.updateOrder(order, { title: 'Spruce thinning, upper slope' });
   await phone.goOnline();
 
-  await getButton(phone, 'Apply again').click();
+  await phone.getButton('Apply again').click();
 
   await expect.poll(() => office.getOrder(order.id)).toMatchObject({ status: 'in_progress' });
   await expect(phone.getByText('Your change was not applied')).toHaveCount(0);
@@ -160,8 +153,8 @@ test('an order that only an unsent timer has started can be paused', async ({ of
   await phone.signIn(worker);
   await openOrder(phone);
   await phone.goOffline();
-  await getButton(phone, 'Start timer').click();
-  await getButton(phone, 'Stop timer').waitFor();
+  await phone.getButton('Start timer').click();
+  await phone.getButton('Stop timer').waitFor();
   await changeStatus(phone, 'Pause order');
   await phone.context.route('**/time-entries', (route) => route.abort());
 
@@ -181,7 +174,7 @@ test('an edit that is confirmed while the status picker is open causes no confli
   const releaseEdits = await phone.holdRequests(`**/orders/${order.id}`);
   await changeStatus(phone, 'Start order');
   await phone.getByText('In progress', { exact: true }).waitFor();
-  await getButton(phone, 'Change status').click();
+  await phone.getButton('Change status').click();
   releaseEdits();
   await phone.page.getByText('Pending', { exact: true }).first().waitFor({ state: 'detached' });
 
@@ -203,9 +196,9 @@ test('a colleague whom the lead adds to the crew gets the order', async ({
   await phone.signIn(lead);
   await openOrder(phone);
 
-  await getButton(phone, 'Edit crew').click();
+  await phone.getButton('Edit crew').click();
   await phone.page.getByRole('checkbox', { name: 'Jonas Becker' }).click();
-  await getButton(phone, 'Save order').click();
+  await phone.getButton('Save order').click();
 
   await expect(workerPhone.getByText('Spruce thinning')).toBeVisible();
 });
@@ -216,10 +209,10 @@ test('a worker sets the percentage of an order without a plan', async ({ office,
   await phone.signIn(worker);
   await openOrder(phone);
 
-  await getButton(phone, 'Set progress').click();
+  await phone.getButton('Set progress').click();
   await phone.page.getByRole('radio', { name: '50 %' }).click();
-  await getButton(phone, '5 % more').click();
-  await getButton(phone, 'Save').click();
+  await phone.getButton('5 % more').click();
+  await phone.getButton('Save').click();
 
   await expect.poll(() => office.getOrder(order.id)).toMatchObject({ progressPct: 55 });
 });

@@ -1,14 +1,7 @@
 import sharp from 'sharp';
 
 import { expect, test } from './support';
-import {
-  addProgress,
-  getButton,
-  getField,
-  openOrder,
-  openOrderTab,
-  takePhotos,
-} from './support/orders';
+import { addProgress, openOrder, openOrderTab, takePhotos } from './support/orders';
 
 async function openAssignedOrder(office, phone) {
   const worker = await office.createUser();
@@ -55,16 +48,16 @@ test('queued photos survive a restart', async ({ office, phone, environment }) =
 
 test('the form keeps its note and photo when the app is killed', async ({ office, phone }) => {
   await openAssignedOrder(office, phone);
-  await getButton(phone, 'Add progress').click();
-  await getField(phone, 'Note').fill('Half written');
+  await phone.getButton('Add progress').click();
+  await phone.getField('Note').fill('Half written');
   await takePhotos(phone, 1);
 
   await phone.restart();
   await openOrder(phone);
-  await getButton(phone, 'Add progress').click();
+  await phone.getButton('Add progress').click();
 
-  await expect(getField(phone, 'Note')).toHaveValue('Half written');
-  await expect(getButton(phone, 'Photo 1 of 1').locator('img')).toBeVisible();
+  await expect(phone.getField('Note')).toHaveValue('Half written');
+  await expect(phone.getButton('Photo 1 of 1').locator('img')).toBeVisible();
 });
 
 test('a rotated 4000x3000 photo arrives upright at 1200x1600 without EXIF data', async ({
@@ -80,14 +73,14 @@ test('a rotated 4000x3000 photo arrives upright at 1200x1600 without EXIF data',
     .jpeg()
     .toBuffer();
   const { order } = await openAssignedOrder(office, phone);
-  await getButton(phone, 'Add progress').click();
-  await getField(phone, 'Note').fill('Log pile');
+  await phone.getButton('Add progress').click();
+  await phone.getField('Note').fill('Log pile');
 
   const fileChooser = phone.page.waitForEvent('filechooser');
-  await getButton(phone, 'Library').click();
+  await phone.getButton('Library').click();
   await (await fileChooser).setFiles({ name: 'rotated.jpg', mimeType: 'image/jpeg', buffer });
-  await getButton(phone, 'Photo 1 of 1').waitFor();
-  await getButton(phone, 'Save progress').click();
+  await phone.getButton('Photo 1 of 1').waitFor();
+  await phone.getButton('Save progress').click();
 
   await expect.poll(() => office.listProgress(order.id)).toHaveLength(1);
   const [entry] = await office.listProgress(order.id);
@@ -108,13 +101,13 @@ test("a colleague's photo that was shown once is available offline", async ({
   await openOrder(colleaguePhone);
   await addProgress(colleaguePhone, { photoCount: 1 });
   await openOrderTab(phone, 'Progress');
-  await getButton(phone, 'Photo 1 of 1').locator('img').waitFor();
+  await phone.getButton('Photo 1 of 1').locator('img').waitFor();
 
   await phone.goOffline();
   await phone.restart();
   await openOrder(phone);
   await openOrderTab(phone, 'Progress');
-  await getButton(phone, 'Photo 1 of 1').click();
+  await phone.getButton('Photo 1 of 1').click();
 
   await expect(phone.page.getByRole('img', { name: 'Photo 1 of 1' }).first()).toBeVisible();
 });
@@ -124,8 +117,8 @@ test('a voided entry stays visible and leaves the total', async ({ office, phone
   await addProgress(phone, { volume: '50' });
   await expect.poll(() => office.getOrder(order.id)).toMatchObject({ progressPct: 25 });
 
-  await getButton(phone, 'Void entry').click();
-  await getButton(phone, 'Wrong quantity').click();
+  await phone.getButton('Void entry').click();
+  await phone.getButton('Wrong quantity').click();
   await phone.page.getByRole('dialog').getByRole('button', { name: 'Void entry' }).click();
 
   await expect(phone.getByText('Voided · Wrong quantity')).toBeVisible();

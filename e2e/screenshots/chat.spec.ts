@@ -3,8 +3,6 @@ import { getToday } from '@/scripts/lib/companyTime';
 
 import { pickOption } from '../support/actionSheet';
 import { openChat } from '../support/chat';
-import { getButton, getField } from '../support/orders';
-import { failRequests } from '../support/scenes';
 import { DEMO_ORDERS, DEMO_USERS, expect, test } from '../support/screenshots';
 
 const THINNING = DEMO_ORDERS.thinning;
@@ -15,7 +13,7 @@ test('chats of a worker', async ({ phone, t, capture, erp }) => {
   await capture('chat-list');
   await openChat(phone, DEMO_TEAM_NAME);
   await capture('chat-team');
-  await getButton(phone, t('common.back')).click();
+  await phone.getButton(t('common.back')).click();
   await openChat(phone, THINNING.fields.title);
   await capture('chat-order');
   await phone.getByText(/^Mache ich/).click();
@@ -23,14 +21,14 @@ test('chats of a worker', async ({ phone, t, capture, erp }) => {
   await pickOption(phone.page, t('common.cancel'));
 
   await phone.goOffline();
-  await getField(phone, t('chat.message')).fill('Ich brauche morgen früh Diesel.');
-  await getButton(phone, t('chat.send')).click();
+  await phone.getField(t('chat.message')).fill('Ich brauche morgen früh Diesel.');
+  await phone.getButton(t('chat.send')).click();
   await capture('chat-offline');
-  await getButton(phone, t('chat.addPhoto')).click();
+  await phone.getButton(t('chat.addPhoto')).click();
   await pickOption(phone.page, t('photos.camera'));
-  await getButton(phone, t('photos.capture')).click();
-  await getButton(phone, t('common.done')).click();
-  await getField(phone, t('chat.message')).fill('Die Kette ist gerissen. '.repeat(170));
+  await phone.getButton(t('photos.capture')).click();
+  await phone.getButton(t('common.done')).click();
+  await phone.getField(t('chat.message')).fill('Die Kette ist gerissen. '.repeat(170));
   await capture('chat-draft-too-long');
 
   const assigneePersonnelNumbers = [DEMO_USERS.anna.personnelNumber];
@@ -43,13 +41,13 @@ test('chats of a worker', async ({ phone, t, capture, erp }) => {
 
 test('a photo message that fails', async ({ phone, t, capture }) => {
   await phone.signIn(DEMO_USERS.jonas);
-  await failRequests(phone, '**/media', 422, 'invalid_image');
+  await phone.failRequests('**/media', 422, 'invalid_image');
   await openChat(phone, DEMO_USERS.anna.displayName);
-  await getButton(phone, t('chat.addPhoto')).click();
+  await phone.getButton(t('chat.addPhoto')).click();
   await pickOption(phone.page, t('photos.camera'));
-  await getButton(phone, t('photos.capture')).click();
-  await getButton(phone, t('common.done')).click();
-  await getButton(phone, t('chat.send')).click();
+  await phone.getButton(t('photos.capture')).click();
+  await phone.getButton(t('common.done')).click();
+  await phone.getButton(t('chat.send')).click();
   await expect(phone.getByText(t('errors.invalid_image'))).toBeVisible();
   await expect(phone.getByText(t('sync.uploadFailed'))).toBeHidden({ timeout: 15_000 });
   await capture('chat-failed');
@@ -59,12 +57,12 @@ test('chats of a lead', async ({ phone, t, capture, erp }) => {
   await phone.signIn(DEMO_USERS.anna);
   await phone.openTab(/Chats/);
   await capture('chat-list-lead');
-  await getButton(phone, t('chat.newChat')).click();
+  await phone.getButton(t('chat.newChat')).click();
   await capture('chat-new');
-  await getField(phone, t('chat.searchColleagues')).fill('Xaver');
+  await phone.getField(t('chat.searchColleagues')).fill('Xaver');
   await capture('chat-new-no-match');
-  await getButton(phone, t('chat.showAllColleagues')).click();
-  await getButton(phone, new RegExp(DEMO_USERS.lena.displayName)).click();
+  await phone.getButton(t('chat.showAllColleagues')).click();
+  await phone.getButton(new RegExp(DEMO_USERS.lena.displayName)).click();
   await expect(phone.getByText(t('chat.noMessages'))).toBeVisible();
   await capture('chat-empty');
 
@@ -74,7 +72,7 @@ test('chats of a lead', async ({ phone, t, capture, erp }) => {
   await capture('chat-read-only');
 
   await phone.goOffline();
-  await getButton(phone, t('common.back')).click();
-  await getButton(phone, t('chat.newChat')).click();
+  await phone.getButton(t('common.back')).click();
+  await phone.getButton(t('chat.newChat')).click();
   await capture('chat-new-offline');
 });

@@ -1,6 +1,5 @@
 import { createFileForm } from '@/scripts/lib/apiClient';
 
-import { getButton } from '../support/orders';
 import { grantDemoPosition, openDemoOrder, scrollDown } from '../support/scenes';
 import { DEMO_ORDERS, DEMO_USERS, expect, test } from '../support/screenshots';
 
@@ -12,7 +11,7 @@ test('map with position, and the emergency sheet offline', async ({ phone, t, ca
   await capture('map');
 
   await phone.goOffline();
-  await getButton(phone, t('maps.emergency.title')).click();
+  await phone.getButton(t('maps.emergency.title')).click();
   await capture('map-emergency');
   await scrollDown(phone);
   await capture('map-emergency-crew');
@@ -24,7 +23,7 @@ test('map with a hole and location denied', async ({ phone, t, capture }) => {
   await expect(phone.getByText(t('maps.tiles.saved'))).toBeVisible();
   await capture('map-location-denied');
 
-  await getButton(phone, t('maps.emergency.title')).click();
+  await phone.getButton(t('maps.emergency.title')).click();
   await capture('map-emergency-location-denied');
 });
 
@@ -61,7 +60,7 @@ test('documents and their viewers', async ({ phone, t, capture }) => {
     ['Rückegassen.png', 'document-image'],
     ['Polterliste.xlsx', 'document-other'],
   ]) {
-    await getButton(phone, t('common.back')).click();
+    await phone.getButton(t('common.back')).click();
     await phone.getByText(fileName).click();
     await capture(sceneName);
   }
@@ -96,7 +95,7 @@ test('documents that are not on the phone', async ({ phone, t, capture, erp }) =
     await phone.getByText(fileName).click();
     await expect(phone.page.getByLabel(t('common.loading'))).toBeHidden();
     await capture(sceneName);
-    await getButton(phone, t('common.back')).click();
+    await phone.getButton(t('common.back')).click();
   }
 
   await phone.goOffline();

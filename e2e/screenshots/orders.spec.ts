@@ -1,6 +1,5 @@
 import { pickOption } from '../support/actionSheet';
-import { getButton, getField } from '../support/orders';
-import { failRequests, openDemoOrder, scrollDown } from '../support/scenes';
+import { openDemoOrder, scrollDown } from '../support/scenes';
 import { DEMO_ORDERS, DEMO_USERS, expect, test } from '../support/screenshots';
 
 const { thinning, tending, roadSafety, marking, windthrow } = DEMO_ORDERS;
@@ -11,27 +10,27 @@ test('order list and overview', async ({ phone, t, capture }) => {
   await capture('orders-today');
   await phone.openTab(t('common.tabs.orders'));
   await capture('orders-list');
-  await getField(phone, t('orders.search')).fill('Lärchenanbau');
+  await phone.getField(t('orders.search')).fill('Lärchenanbau');
   await capture('orders-no-match');
 
   await openDemoOrder(phone, t, thinning);
   await capture('order-overview');
-  await getButton(phone, t('orders.changeStatus')).click();
+  await phone.getButton(t('orders.changeStatus')).click();
   await capture('order-status-picker');
   await pickOption(phone.page, t('orders.finish'));
   await capture('order-finish');
-  await getButton(phone, t('common.cancel')).click();
+  await phone.getButton(t('common.cancel')).click();
 
-  await getButton(phone, t('common.back')).click();
+  await phone.getButton(t('common.back')).click();
   await openDemoOrder(phone, t, tending);
   await capture('order-overview-long');
   await scrollDown(phone, 250);
   await capture('order-overview-details');
 
-  await getButton(phone, t('common.back')).click();
+  await phone.getButton(t('common.back')).click();
   await openDemoOrder(phone, t, roadSafety);
   await capture('order-overview-manual');
-  await getButton(phone, t('orders.setProgress')).click();
+  await phone.getButton(t('orders.setProgress')).click();
   await capture('order-percentage');
 });
 
@@ -49,7 +48,7 @@ test('order and chat lists that have never loaded', async ({ phone, t, capture }
     await capture(`chat-list-${state}`);
   }
   const listUrl = /\/(orders|conversations)(\?|$)/;
-  await failRequests(phone, listUrl, 503, 'service_unavailable');
+  await phone.failRequests(listUrl, 503, 'service_unavailable');
   const releaseRequests = await phone.holdRequests(listUrl);
   await phone.submitSignIn(DEMO_USERS.jonas);
   await captureLists('loading');
@@ -67,10 +66,10 @@ test('order changes by a worker', async ({ phone, t, capture, erp }) => {
   await openDemoOrder(phone, t, marking);
   await capture('order-overview-done');
 
-  await getButton(phone, t('common.back')).click();
+  await phone.getButton(t('common.back')).click();
   await openDemoOrder(phone, t, windthrow);
   await phone.goOffline();
-  await getButton(phone, t('orders.changeStatus')).click();
+  await phone.getButton(t('orders.changeStatus')).click();
   await pickOption(phone.page, t('orders.start'));
   await capture('order-pending');
 
@@ -80,8 +79,8 @@ test('order changes by a worker', async ({ phone, t, capture, erp }) => {
   await expect(phone.getByText(t('orders.conflictTitle'))).toBeVisible();
   await capture('order-conflict');
 
-  await failRequests(phone, /\/orders\/[^/]+$/, 409, 'invalid_status_transition');
-  await getButton(phone, t('orders.applyAgain')).click();
+  await phone.failRequests(/\/orders\/[^/]+$/, 409, 'invalid_status_transition');
+  await phone.getButton(t('orders.applyAgain')).click();
   await expect(phone.getByText(t('orders.sendFailed'))).toBeVisible();
   await capture('order-failed');
 
@@ -94,31 +93,31 @@ test('order changes by a worker', async ({ phone, t, capture, erp }) => {
 test('order form', async ({ phone, t, capture }) => {
   await phone.signIn(DEMO_USERS.anna);
   await phone.openTab(t('common.tabs.orders'));
-  await getButton(phone, t('orders.newOrder')).click();
+  await phone.getButton(t('orders.newOrder')).click();
   await capture('order-new');
-  await getField(phone, t('orders.fields.plannedVolumeM3')).fill('1.250');
-  await getButton(phone, t('orders.saveOrder')).click();
+  await phone.getField(t('orders.fields.plannedVolumeM3')).fill('1.250');
+  await phone.getButton(t('orders.saveOrder')).click();
   await capture('order-new-errors');
   await scrollDown(phone);
   await capture('order-new-end');
 
-  await getButton(phone, t('common.back')).click();
+  await phone.getButton(t('common.back')).click();
   await capture('order-discard');
-  await getButton(phone, t('common.keepEditing')).click();
+  await phone.getButton(t('common.keepEditing')).click();
 
-  await getButton(phone, t('maps.picker.pickOnMap')).click();
+  await phone.getButton(t('maps.picker.pickOnMap')).click();
   await phone.page.getByRole('region', { name: t('maps.map') }).tap();
   await capture('meeting-point-picker');
-  await getButton(phone, t('maps.picker.confirm')).click();
-  await getButton(phone, t('maps.picker.useCurrentPosition')).click();
+  await phone.getButton(t('maps.picker.confirm')).click();
+  await phone.getButton(t('maps.picker.useCurrentPosition')).click();
   await capture('meeting-point-location-denied');
 
   await phone.goOffline();
-  await getField(phone, t('orders.fields.title')).fill('Käferholz am Südhang');
-  await getField(phone, t('orders.fields.client')).fill('Forstamt Eichberg');
-  await getField(phone, t('orders.fields.plannedVolumeM3')).fill('85');
-  await getButton(phone, t('orders.saveOrder')).click();
+  await phone.getField(t('orders.fields.title')).fill('Käferholz am Südhang');
+  await phone.getField(t('orders.fields.client')).fill('Forstamt Eichberg');
+  await phone.getField(t('orders.fields.plannedVolumeM3')).fill('85');
+  await phone.getButton(t('orders.saveOrder')).click();
   await capture('order-number-pending');
-  await getButton(phone, t('orders.editOrder')).click();
+  await phone.getButton(t('orders.editOrder')).click();
   await capture('order-edit');
 });

@@ -1,5 +1,5 @@
-import { getButton, getField, openOrderTab } from '../support/orders';
-import { failRequests, grantDemoPosition, openDemoOrder, scrollDown } from '../support/scenes';
+import { openOrderTab } from '../support/orders';
+import { grantDemoPosition, openDemoOrder, scrollDown } from '../support/scenes';
 import { DEMO_ORDERS, DEMO_USERS, expect, test } from '../support/screenshots';
 
 const { thinning, roadSafety, marking } = DEMO_ORDERS;
@@ -8,17 +8,20 @@ test('progress timeline', async ({ phone, t, capture }) => {
   await phone.signIn(DEMO_USERS.jonas);
   await openDemoOrder(phone, t, thinning, 'progress');
   await capture('progress-timeline');
-  await getButton(phone, t('photos.position', { number: 1, total: 3 })).click();
+  await phone.getButton(t('photos.position', { number: 1, total: 3 })).click();
   await capture('photo-viewer');
-  await getButton(phone, t('common.close')).click();
-  await getButton(phone, t('progress.void')).first().click();
+  await phone.getButton(t('common.close')).click();
+  await phone.page
+    .getByRole('button', { name: t('progress.void') })
+    .first()
+    .click();
   await capture('progress-void');
-  await getButton(phone, t('common.close')).click();
+  await phone.getButton(t('common.close')).click();
   await expect(phone.page.getByRole('dialog')).toHaveCount(0);
   await scrollDown(phone);
   await capture('progress-timeline-end');
 
-  await getButton(phone, t('common.back')).click();
+  await phone.getButton(t('common.back')).click();
   await openDemoOrder(phone, t, roadSafety, 'progress');
   await capture('progress-empty');
 });
@@ -31,11 +34,11 @@ test('timeline, documents and photo that have never loaded', async ({ phone, t, 
       await capture(`${tab}-${state}`);
     }
   }
-  await failRequests(phone, '**/media/*', 503, 'service_unavailable');
+  await phone.failRequests('**/media/*', 503, 'service_unavailable');
   await phone.signIn(DEMO_USERS.jonas);
   await openDemoOrder(phone, t, marking);
   const listUrl = /\/(progress|documents)$/;
-  await failRequests(phone, listUrl, 503, 'service_unavailable');
+  await phone.failRequests(listUrl, 503, 'service_unavailable');
   const releaseRequests = await phone.holdRequests(listUrl);
   await captureTabs('loading');
 
@@ -45,14 +48,14 @@ test('timeline, documents and photo that have never loaded', async ({ phone, t, 
 
   await phone.goOffline();
   await captureTabs('never-loaded');
-  await getButton(phone, t('progress.add')).click();
-  await getButton(phone, t('progress.notePresets.felled')).click();
-  await getButton(phone, t('progress.save')).click();
+  await phone.getButton(t('progress.add')).click();
+  await phone.getButton(t('progress.notePresets.felled')).click();
+  await phone.getButton(t('progress.save')).click();
   await capture('progress-incomplete');
 
-  await getButton(phone, t('common.back')).click();
+  await phone.getButton(t('common.back')).click();
   await openDemoOrder(phone, t, thinning, 'progress');
-  await getButton(phone, t('photos.position', { number: 1, total: 3 })).click();
+  await phone.getButton(t('photos.position', { number: 1, total: 3 })).click();
   await capture('photo-not-loaded');
 });
 
@@ -60,27 +63,27 @@ test('progress form', async ({ phone, t, capture }) => {
   await grantDemoPosition(phone);
   await phone.signIn(DEMO_USERS.jonas);
   await openDemoOrder(phone, t, thinning);
-  await getButton(phone, t('progress.add')).click();
-  await getButton(phone, t('progress.notePresets.piled')).click();
-  await getField(phone, t('progress.volume')).fill('45,5');
+  await phone.getButton(t('progress.add')).click();
+  await phone.getButton(t('progress.notePresets.piled')).click();
+  await phone.getField(t('progress.volume')).fill('45,5');
   await capture('progress-add');
 
-  await getButton(phone, t('photos.camera')).click();
+  await phone.getButton(t('photos.camera')).click();
   for (const count of [1, 2]) {
-    await getButton(phone, t('photos.capture')).click();
+    await phone.getButton(t('photos.capture')).click();
     await expect(phone.page.getByText(t('photos.capturedCount', { count }))).toBeVisible();
   }
   await capture('camera');
-  await getButton(phone, t('common.done')).click();
+  await phone.getButton(t('common.done')).click();
   await expect(phone.page.getByRole('dialog')).toHaveCount(0);
   await scrollDown(phone);
   await capture('progress-add-photos');
 
   await phone.goOffline();
-  await getButton(phone, t('progress.save')).click();
+  await phone.getButton(t('progress.save')).click();
   await capture('progress-pending');
 
-  await failRequests(phone, '**/media', 422, 'invalid_image');
+  await phone.failRequests('**/media', 422, 'invalid_image');
   await phone.goOnline();
   await expect(phone.getByText(t('errors.invalid_image'))).toBeVisible();
   await capture('progress-failed');
@@ -90,14 +93,14 @@ test('progress form with bad input and no permissions', async ({ phone, t, captu
   await phone.signIn(DEMO_USERS.jonas);
   await phone.page.evaluate(() => localStorage.setItem('isCameraDenied', 'true'));
   await openDemoOrder(phone, t, thinning);
-  await getButton(phone, t('progress.add')).click();
-  await getField(phone, t('progress.volume')).fill('455');
-  await getField(phone, t('progress.area')).fill('1,2,3');
-  await getButton(phone, t('progress.save')).click();
+  await phone.getButton(t('progress.add')).click();
+  await phone.getField(t('progress.volume')).fill('455');
+  await phone.getField(t('progress.area')).fill('1,2,3');
+  await phone.getButton(t('progress.save')).click();
   await capture('progress-add-errors');
   await scrollDown(phone);
   await capture('progress-add-location-denied');
 
-  await getButton(phone, t('photos.camera')).click();
+  await phone.getButton(t('photos.camera')).click();
   await capture('camera-denied');
 });

@@ -1,5 +1,4 @@
 import type { Office, TestUser } from './office';
-import { getButton, getField } from './orders';
 import type { Phone } from './phone';
 
 /** From the tab bar. */
@@ -9,8 +8,8 @@ export async function openChat(phone: Phone, title: string): Promise<void> {
 }
 
 export async function sendMessage(phone: Phone, text: string): Promise<void> {
-  await getField(phone, 'Message').fill(text);
-  await getButton(phone, 'Send').click();
+  await phone.getField('Message').fill(text);
+  await phone.getButton('Send').click();
 }
 
 /** Sends `texts` in order as `user`, without the app. */

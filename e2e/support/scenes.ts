@@ -1,10 +1,9 @@
 import type { TFunction } from 'i18next';
 
 import { DEMO_POSITION, type DEMO_ORDERS } from '@/dev/demo/orders';
-import type { ErrorCode } from '@/types/models';
 import type { OrderTab } from '@/types/routes/orders';
 
-import { getField, openOrder, openOrderTab } from './orders';
+import { openOrder, openOrderTab } from './orders';
 import type { Phone } from './phone';
 
 type DemoOrder = (typeof DEMO_ORDERS)[keyof typeof DEMO_ORDERS];
@@ -17,7 +16,7 @@ export async function openDemoOrder(
   tab: OrderTab = 'overview',
 ): Promise<void> {
   await phone.openTab(t('common.tabs.orders'));
-  await getField(phone, t('orders.search')).fill(title);
+  await phone.getField(t('orders.search')).fill(title);
   await openOrder(phone, title);
   await openOrderTab(phone, t(`orders.tabs.${tab}`));
 }
@@ -25,26 +24,6 @@ export async function openDemoOrder(
 export async function grantDemoPosition({ context }: Phone): Promise<void> {
   await context.grantPermissions(['geolocation']);
   await context.setGeolocation(DEMO_POSITION);
-}
-
-/** Replaces the server's responses to matching URLs with an error. */
-export async function failRequests(
-  { context }: Phone,
-  url: string | RegExp,
-  status: number,
-  code: ErrorCode,
-): Promise<void> {
-  await context.route(url, (route) =>
-    route.fulfill({
-      status,
-      headers: {
-        'waldtakt-api': '1',
-        'access-control-allow-origin': '*',
-        'access-control-expose-headers': '*',
-      },
-      json: { code, detail: '' },
-    }),
-  );
 }
 
 /** Scrolls the screen or sheet under the pointer down by `distance` px, by default to its end. */
