@@ -10,6 +10,3 @@ export const MAX_VOID_REASON_LENGTH = 500;
 
 export const MAX_QUANTITY = 1_000_000;
 export const MAX_PROGRESS_PHOTO_COUNT = 10;
-
-/** Up to this font scale, a word such as Forstbetriebsgemeinschaft fits on one line of a card. */
-export const MAX_COMPOUND_FONT_SCALE = 1.4;

@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 
 import ButtonRow from '@/components/ButtonRow';
 import Card from '@/components/Card';
+import NameText from '@/components/NameText';
 import ProgressBar from '@/components/ProgressBar';
 import Text from '@/components/Text';
 import Touchable from '@/components/Touchable';
-import { MAX_COMPOUND_FONT_SCALE } from '@/constants/orders';
-import { spacing } from '@/constants/theme';
+import { spacing, touchTarget } from '@/constants/theme';
 import { isOverdue } from '@/domain/orders';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useOrderFormat } from '@/hooks/useOrderFormat';
@@ -50,9 +50,13 @@ export default function OrderCard({ order, action }: Props) {
             <StatusPill status={order.status} />
           </ButtonRow>
         </SplitRow>
-        <Text variant="strong" numberOfLines={3} maxFontSizeMultiplier={MAX_COMPOUND_FONT_SCALE}>
+        <NameText
+          variant="strong"
+          numberOfLines={3}
+          reservedWidth={action ? touchTarget.primary : 0}
+        >
           {order.title}
-        </Text>
+        </NameText>
         <SplitRow style={!isNarrow && styles.singleLine}>
           <LocationLabel locationName={order.locationName} />
           <Text

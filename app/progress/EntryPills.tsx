@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
   pills: { alignItems: 'center', gap: spacing.xs },
   // The touch target extends beyond the row instead of making it taller.
   location: {
-    justifyContent: 'center',
+    paddingVertical: spacing.md,
     minHeight: touchTarget.minimum,
     marginVertical: -spacing.md,
   },

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import Card from '@/components/Card';
 import Divider from '@/components/Divider';
+import NameText from '@/components/NameText';
 import Pill from '@/components/Pill';
 import Text from '@/components/Text';
-import { MAX_COMPOUND_FONT_SCALE } from '@/constants/orders';
 import { spacing } from '@/constants/theme';
 import { isOverdue } from '@/domain/orders';
 import { getProgressMeasure } from '@/domain/progressPct';
@@ -76,9 +76,7 @@ export default function DetailsCard({ order, onEdit }: Props) {
             <Text variant="small" color="textSecondary">
               {label}
             </Text>
-            <Text variant="strong" maxFontSizeMultiplier={MAX_COMPOUND_FONT_SCALE}>
-              {value}
-            </Text>
+            <NameText variant="strong">{value}</NameText>
             {!!warning && (
               <Text variant="label" color="error">
                 {warning}

@@ -9,9 +9,9 @@ import SyncStatePill from '@/app/orders/SyncStatePill';
 import Button from '@/components/Button';
 import Card from '@/components/Card';
 import Divider from '@/components/Divider';
+import NameText from '@/components/NameText';
 import ProgressBar from '@/components/ProgressBar';
 import Text from '@/components/Text';
-import { MAX_COMPOUND_FONT_SCALE } from '@/constants/orders';
 import { spacing, touchTarget } from '@/constants/theme';
 import { getProgressMeasure } from '@/domain/progressPct';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
@@ -33,13 +33,9 @@ export default function SummaryCard({ order }: Props) {
 
   return (
     <Card style={styles.card}>
-      <Text
-        role="heading"
-        variant={isNarrow ? 'heading' : 'title'}
-        maxFontSizeMultiplier={MAX_COMPOUND_FONT_SCALE}
-      >
+      <NameText role="heading" variant={isNarrow ? 'heading' : 'title'}>
         {order.title}
-      </Text>
+      </NameText>
       <SplitRow>
         <LocationLabel locationName={order.locationName} />
         <SyncStatePill syncState={order.syncState} />
