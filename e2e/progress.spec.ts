@@ -31,6 +31,28 @@ test('offline progress with a photo is pending, then syncs', async ({ office, ph
   ]);
 });
 
+test('the second half of a double tap on Save does not stop the timer', async ({
+  office,
+  phone,
+}) => {
+  await openAssignedOrder(office, phone);
+  await phone.goOffline();
+  await phone.getButton('Start timer').click();
+  const { x, y } = await phone.getButton('Stop timer').boundingBox();
+  await phone.getButton('Add progress').click();
+  await phone.getField('Note').fill('Log pile');
+  // With the clock paused, the second tap follows the first at once on any machine.
+  await phone.context.clock.pauseAt(Date.now() + 60_000);
+  await phone.getButton('Save progress').click();
+  await phone.page.getByRole('tab', { name: 'Progress', selected: true }).waitFor();
+
+  await phone.page.mouse.click(x + 20, y + 20);
+
+  await phone.context.clock.resume();
+  await expect(phone.getByText('Offline · 2')).toBeVisible();
+  await expect(phone.getButton('Stop timer')).toBeVisible();
+});
+
 test('queued photos survive a restart', async ({ office, phone, environment }) => {
   const { order } = await openAssignedOrder(office, phone);
   await phone.goOffline();

@@ -35,7 +35,7 @@ export type MapViewportProps = MapFeatures & {
 type Control = { icon: IconName; label: string; onPress: () => void };
 
 /** Keeps the fitted bounds clear of the buttons, the status pill and the attribution. */
-const FIT_INSETS = { left: 32, right: 72, vertical: 48 };
+const FIT_INSETS = { horizontal: 64, vertical: 48 };
 
 export default function MapViewport(props: MapViewportProps) {
   const { panelHeight, bounds, orderMap, status, onPick, onLocateWithoutFix, size, ...features } =
@@ -49,10 +49,10 @@ export default function MapViewport(props: MapViewportProps) {
 
   const fittedCamera = useMemo(() => {
     const fitted = fitCamera(fittedBounds, {
-      width: size.width - FIT_INSETS.left - FIT_INSETS.right,
+      width: size.width - 2 * FIT_INSETS.horizontal,
       height: size.height - panelHeight - 2 * FIT_INSETS.vertical,
     });
-    return panCamera(fitted, { x: (FIT_INSETS.left - FIT_INSETS.right) / 2, y: -panelHeight / 2 });
+    return panCamera(fitted, { x: 0, y: -panelHeight / 2 });
   }, [fittedBounds, size, panelHeight]);
   const camera = movedCamera ?? fittedCamera;
   const { savedTiles, attribution } = useSavedTiles(orderMap, camera, size);

@@ -72,7 +72,7 @@ export default function OrderList({ orders, isLead }: Props) {
   }
 
   return (
-    <RefreshableList
+    <RefreshableList<LocalOrder | null>
       data={visibleOrders.length > 0 ? visibleOrders : NO_MATCH_ROWS}
       keyExtractor={(order) => order?.id ?? 'no-match'}
       renderItem={renderRow}
