@@ -156,6 +156,13 @@ describe('a split', () => {
     expect(sumDurations(entries)).toBe(570);
   });
 
+  test('of which only the leading part is cached keeps the later parts', () => {
+    const split = createPending(createSplit('07:00'));
+    const [leadingPart] = applyTimeChanges([entry], [split]);
+
+    expect(getDurations(applyTimeChanges([leadingPart], [split]))).toEqual([60, 450, 60]);
+  });
+
   test('that was refused leaves the work entry whole', () => {
     const entries = applyTimeChanges([entry], [createRefused(createSplit('07:00'))]);
 

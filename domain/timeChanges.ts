@@ -30,18 +30,18 @@ export function updateEntry<Entry extends TimeEntry>(entry: Entry, changes: Entr
   return { ...updated, breakStartedAt: null, durationMin: getDurationMin(updated) };
 }
 
-function getSplitEntries(
+type SplitChange = Extract<TimeChange, { action: 'split' }>;
+
+function divideEntry(
   workEntry: TimeEntry,
-  { machineEntry, trailingEntryId }: Extract<TimeChange, { action: 'split' }>,
-  entries: EntriesById,
-): TimeEntry[] {
-  // The work entry is already cut on the server, or has changed so that the server will refuse.
-  // Its status is ignored: after a submission by another device, both entries would count in full.
+  { machineEntry, trailingEntryId }: SplitChange,
+): TimeEntry[] | undefined {
+  // The status is ignored: after a submission by another device, both entries would count in full.
   if (
     !isFinished(workEntry) ||
     !findSplittableEntry(machineEntry, [{ ...workEntry, status: 'draft' }])
   ) {
-    return [entries.get(machineEntry.id) ?? machineEntry];
+    return undefined;
   }
   const baseByRole = {
     leading: workEntry,
@@ -53,6 +53,22 @@ function getSplitEntries(
   );
   const hasLeadingPart = parts.some((part) => part.id === workEntry.id);
   return hasLeadingPart ? parts : [{ ...workEntry, deleted: true }, ...parts];
+}
+
+function getSplitEntries(
+  workEntry: TimeEntry,
+  split: SplitChange,
+  entries: EntriesById,
+): TimeEntry[] {
+  const { machineEntry } = split;
+  const isAlreadyCut =
+    isFinished(workEntry) && getMinutesBetween(workEntry.end, machineEntry.start) === 0;
+  // The later parts can lie in the next week, which is cached separately and may still lack them.
+  const parts = isAlreadyCut
+    ? divideEntry(split.entry, split)?.map((part) => entries.get(part.id) ?? part)
+    : divideEntry(workEntry, split);
+  // Without parts, the work entry has changed so that the server will refuse.
+  return parts ?? [entries.get(machineEntry.id) ?? machineEntry];
 }
 
 function getChangedEntries(
