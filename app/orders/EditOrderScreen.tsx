@@ -9,11 +9,13 @@ import type { ScreenProps } from '@/types/routes';
 
 import OrderForm from './OrderForm';
 import OrderUnavailable from './OrderUnavailable';
+import { useShowSavedOrder } from './useShowSavedOrder';
 
-export default function EditOrderScreen({ navigation, route }: ScreenProps<'EditOrder'>) {
+export default function EditOrderScreen({ route }: ScreenProps<'EditOrder'>) {
   const { t } = useTranslation();
   const { order, query } = useOrder(route.params.orderId);
   const { editOrder } = useOrderActions();
+  const showSavedOrder = useShowSavedOrder();
   const [initialOrder] = useState(order);
 
   if (!order || !initialOrder) return <OrderUnavailable query={query} />;
@@ -33,7 +35,7 @@ export default function EditOrderScreen({ navigation, route }: ScreenProps<'Edit
       createdBy={order.createdBy}
       initialFields={initialOrder}
       onSave={handleSave}
-      onSaved={() => navigation.popTo('OrderDetail', { orderId: order.id, savedAt: Date.now() })}
+      onSaved={() => showSavedOrder(order.id, 'overview')}
     />
   );
 }

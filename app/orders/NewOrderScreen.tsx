@@ -6,18 +6,19 @@ import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useOrderActions } from '@/hooks/useOrderActions';
 import { useServices } from '@/hooks/useServices';
 import { useToday } from '@/hooks/useToday';
-import type { ScreenProps } from '@/types/routes';
 
 import OrderForm from './OrderForm';
+import { useShowSavedOrder } from './useShowSavedOrder';
 
 const DEFAULT_DUE_DAYS = 7;
 
-export default function NewOrderScreen({ navigation }: ScreenProps<'NewOrder'>) {
+export default function NewOrderScreen() {
   const { t } = useTranslation();
   const { device } = useServices();
   const user = useCurrentUser();
   const today = useToday();
   const { createOrder } = useOrderActions();
+  const showSavedOrder = useShowSavedOrder();
   const [orderId] = useState(() => device.createUuid());
 
   return (
@@ -38,7 +39,7 @@ export default function NewOrderScreen({ navigation }: ScreenProps<'NewOrder'>) 
         assigneeIds: [user.id],
       }}
       onSave={(fields) => createOrder(orderId, fields)}
-      onSaved={() => navigation.replace('OrderDetail', { orderId, savedAt: Date.now() })}
+      onSaved={() => showSavedOrder(orderId, 'overview')}
     />
   );
 }

@@ -39,6 +39,17 @@ test('a new order has its creator in the crew and null for empty fields', async 
   });
 });
 
+test('Back from a saved new order leads to the list, not to the form', async () => {
+  await openNewOrder();
+  await fillField('Title', 'Windthrow salvage');
+  await fillField('Client', 'Town of Marburg');
+  await pressButton('Save order');
+
+  await pressButton('Back');
+
+  expect(screen.getByLabelText('Search number or title')).toBeOnTheScreen();
+});
+
 test('title and client are required', async () => {
   const phone = await openNewOrder();
 

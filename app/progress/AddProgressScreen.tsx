@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import QuantityFields from '@/app/orders/QuantityFields';
+import { useShowSavedOrder } from '@/app/orders/useShowSavedOrder';
 import Button from '@/components/Button';
 import ButtonRow from '@/components/ButtonRow';
 import Chip from '@/components/Chip';
@@ -20,6 +21,7 @@ import { useProgressForm } from './useProgressForm';
 export default function AddProgressScreen({ navigation, route }: ScreenProps<'AddProgress'>) {
   const { orderId } = route.params;
   const { t } = useTranslation();
+  const showSavedOrder = useShowSavedOrder();
   const { showError } = useToast();
   // The order can leave the list while the form is open. The server still accepts the entry.
   const { order } = useOrder(orderId);
@@ -40,8 +42,7 @@ export default function AddProgressScreen({ navigation, route }: ScreenProps<'Ad
     } catch (error) {
       return showError(error);
     }
-    if (isNewEntry)
-      navigation.popTo('OrderDetail', { orderId, tab: 'progress', savedAt: Date.now() });
+    if (isNewEntry) showSavedOrder(orderId, 'progress');
     else navigation.goBack();
   });
 
