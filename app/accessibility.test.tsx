@@ -38,13 +38,18 @@ const SIGNED_IN_CASES = [
     route: 'Tabs',
     params: { screen: tab },
   })),
-  { route: 'Tabs', params: { screen: 'Dashboard' }, buttons: ['Stop'] },
+  { route: 'Tabs', params: { screen: 'Dashboard' }, buttons: ['Stop'], opensSheet: true },
   { route: 'Tabs', params: { screen: 'Time' }, buttons: ['Submit week'] },
   ...['overview', 'documents', 'map', 'progress'].map((tab) => ({
     route: 'OrderDetail',
     params: { orderId, tab },
   })),
-  { route: 'OrderDetail', params: { orderId, tab: 'map' }, buttons: ['Emergency'] },
+  {
+    route: 'OrderDetail',
+    params: { orderId, tab: 'map' },
+    buttons: ['Emergency'],
+    opensSheet: true,
+  },
   { route: 'NewOrder' },
   { route: 'NewOrder', buttons: ['Pick on map'] },
   { route: 'EditOrder', params: { orderId } },
@@ -56,11 +61,11 @@ const SIGNED_IN_CASES = [
   },
   { route: 'Document', params: { document: buildDocument() } },
   { route: 'NewTimeEntry', params: { week }, buttons: ['Enter a duration instead'] },
-  { route: 'NewTimeEntry', params: { week }, buttons: [/^Order: /] },
+  { route: 'NewTimeEntry', params: { week }, buttons: [/^Order: /], opensSheet: true },
   { route: 'TimeEntry', params: { week, entryId: entry.id } },
   { route: 'TimeEntryRepair', openWith: ['Pending 1', 'Edit'] },
   { route: 'TeamTime', params: { week }, buttons: [/^Anna Keller/] },
-  { route: 'TeamTime', params: { week }, buttons: ['Return: Anna Keller'] },
+  { route: 'TeamTime', params: { week }, buttons: ['Return: Anna Keller'], opensSheet: true },
   { route: 'Conversation', params: { conversationId: 'team-north' } },
   { route: 'NewChat' },
   { route: 'EmergencyContact' },
@@ -143,11 +148,12 @@ test('every route has a case', () => {
 
 test.each(SIGNED_IN_CASES.map((testCase) => ({ params: {}, buttons: [], ...testCase })))(
   'each control has a role and a label: $route $params $buttons',
-  async ({ route, params, openWith, buttons }) => {
+  async ({ route, params, openWith, buttons, opensSheet }) => {
     await renderApp(await createLeadPhone());
 
     await (openWith ? pressButtons(openWith) : navigateTo(route, params));
     await pressButtons(buttons);
+    if (opensSheet) await screen.findByRole('button', { name: 'Close' });
 
     expect(screen.UNSAFE_queryByType(signedInScreens[route])).not.toBeNull();
     expect(screen.queryByText('Something went wrong')).toBeNull();

@@ -71,7 +71,8 @@ describe('a new entry', () => {
     ]);
 
     await pressButton(/^Order: /);
-    await act(async () => fireEvent.press(screen.getByRole('radio', { name: /Oak planting/ })));
+    const option = await screen.findByRole('radio', { name: /Oak planting/ });
+    await act(async () => fireEvent.press(option));
     await pressButton('Save');
 
     expect(getQueuedPayloads(phone)).toMatchObject([{ entry: { orderId: 'former-order' } }]);
