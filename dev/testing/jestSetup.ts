@@ -10,6 +10,11 @@ NativeModules.NativeAnimatedModule.startAnimatingNode = jest.fn();
 // The test renderer has no native views, and the sheet warns when its scroll view has no handle.
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
 
+// The backdrop sets state from an animation frame, outside `act`, and holds nothing to query.
+jest.mock('@gorhom/bottom-sheet/src/components/bottomSheetBackdrop', () => ({
+  BottomSheetBackdrop: () => null,
+}));
+
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
