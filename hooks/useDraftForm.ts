@@ -48,5 +48,5 @@ export function useDraftForm<Input extends FieldValues, Output>(options: Options
     await draft.clear();
   }
 
-  return { form, values, finishForm };
+  return { form, values, recordId: draft.recordId, finishForm };
 }

@@ -5,7 +5,7 @@ import { openDrafts } from './drafts';
 async function createStorageWithDraft() {
   const storage = createMemoryStorage();
   const drafts = await openDrafts(storage, 'user-a');
-  await drafts.set('form', { note: 'Polter am Weg' });
+  await drafts.set('form', { recordId: 'record-1', value: { note: 'Polter am Weg' } });
   return { storage, drafts };
 }
 
@@ -27,4 +27,12 @@ test('a removed draft stays removed after a restart', async () => {
   await drafts.remove('form');
 
   expect((await openDrafts(storage, 'user-a')).get('form')).toBeUndefined();
+});
+
+test('a draft stays when other records are in the outbox', async () => {
+  const { drafts } = await createStorageWithDraft();
+
+  await drafts.removeSaved(['record-2']);
+
+  expect(drafts.get('form')).toEqual({ note: 'Polter am Weg' });
 });

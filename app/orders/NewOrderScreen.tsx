@@ -1,10 +1,8 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { addDays } from '@/domain/calendar';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useOrderActions } from '@/hooks/useOrderActions';
-import { useServices } from '@/hooks/useServices';
 import { useToday } from '@/hooks/useToday';
 
 import OrderForm from './OrderForm';
@@ -14,12 +12,10 @@ const DEFAULT_DUE_DAYS = 7;
 
 export default function NewOrderScreen() {
   const { t } = useTranslation();
-  const { device } = useServices();
   const user = useCurrentUser();
   const today = useToday();
   const { createOrder } = useOrderActions();
   const showSavedOrder = useShowSavedOrder();
-  const [orderId] = useState(() => device.createUuid());
 
   return (
     <OrderForm
@@ -38,8 +34,8 @@ export default function NewOrderScreen() {
         meetingPoint: null,
         assigneeIds: [user.id],
       }}
-      onSave={(fields) => createOrder(orderId, fields)}
-      onSaved={() => showSavedOrder(orderId, 'overview')}
+      onSave={(fields, orderId) => createOrder(orderId, fields)}
+      onSaved={(orderId) => showSavedOrder(orderId, 'overview')}
     />
   );
 }

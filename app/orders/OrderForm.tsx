@@ -21,15 +21,15 @@ type Props = {
   initialFields: OrderFields;
   createdBy: string | null;
   /** If it rejects, the error is shown and the form stays open. */
-  onSave: (fields: OrderFields) => Promise<void>;
-  onSaved: () => void;
+  onSave: (fields: OrderFields, newOrderId: string) => Promise<void>;
+  onSaved: (newOrderId: string) => void;
 };
 
 export default function OrderForm(props: Props) {
   const { title, draftKey, initialFields, createdBy, onSave, onSaved } = props;
   const { t, i18n } = useTranslation();
   const { showError } = useToast();
-  const { form, values, finishForm } = useDraftForm({
+  const { form, values, recordId, finishForm } = useDraftForm({
     draftKey,
     schema: createOrderFormSchema(t),
     initialValues: toOrderFormValues(initialFields, i18n.language),
@@ -38,12 +38,12 @@ export default function OrderForm(props: Props) {
 
   async function saveOrder(fields: OrderFields) {
     try {
-      await onSave(fields);
+      await onSave(fields, recordId);
     } catch (error) {
       return showError(error);
     }
     await finishForm();
-    onSaved();
+    onSaved(recordId);
   }
 
   const handleSave = form.handleSubmit(saveOrder);

@@ -79,6 +79,19 @@ describe('fields', () => {
 
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('');
   });
+
+  test('a saved entry is not offered again when the app was killed before it removed the draft', async () => {
+    const phone = await openForm();
+    const removeItem = jest.spyOn(phone.adapters.storage, 'removeItem').mockResolvedValue();
+    await saveWithNote(phone);
+    screen.unmount();
+    removeItem.mockRestore();
+
+    await phone.restart();
+    await openForm(phone);
+
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('');
+  });
 });
 
 describe('photos', () => {

@@ -9,7 +9,6 @@ import { useDraftForm } from '@/hooks/useDraftForm';
 import { useUnsentItems } from '@/hooks/useOutbox';
 import { useRemovePhotos } from '@/hooks/usePhotos';
 import { useProgressActions } from '@/hooks/useProgress';
-import { useServices } from '@/hooks/useServices';
 import type { ProgressEntry } from '@/types/orders';
 import type { LocalPhoto } from '@/types/photos';
 import type { OrderRoutes } from '@/types/routes/orders';
@@ -25,7 +24,6 @@ export function useProgressForm({
   refusedItemId,
 }: OrderRoutes['AddProgress']) {
   const { t, i18n } = useTranslation();
-  const { device } = useServices();
   const { addProgress, replaceProgress } = useProgressActions();
   const removePhotoFiles = useRemovePhotos();
   const items = useUnsentItems(['progress.create']);
@@ -41,7 +39,7 @@ export function useProgressForm({
     photos: z.array(z.custom<LocalPhoto>()),
     isLocationEnabled: z.boolean(),
   });
-  const { form, values, finishForm } = useDraftForm({
+  const { form, values, recordId, finishForm } = useDraftForm({
     draftKey: `progress:${refusedItemId ?? orderId}`,
     schema,
     initialValues: {
@@ -69,7 +67,7 @@ export function useProgressForm({
     { note, volumeM3, areaHa, photos }: z.output<typeof schema>,
     location: ProgressEntry['location'],
   ): Promise<void> {
-    const newEntry = { id: device.createUuid(), createdAt: new Date().toISOString(), location };
+    const newEntry = { id: recordId, createdAt: new Date().toISOString(), location };
     const entry = { ...(refusedEntry ?? newEntry), note, volumeM3, areaHa };
     const payload = { orderId, orderTitle, entry, photos };
     await (refusedItem ? replaceProgress(refusedItem.id, payload) : addProgress(payload));

@@ -6,6 +6,7 @@ import { createConnectivity } from '@/services/connectivity';
 import type { UserContext } from '@/services/context';
 import { openDrafts, type Drafts } from '@/services/drafts';
 import { createOfflineFiles, type OfflineFiles } from '@/services/offlineFiles/offlineFiles';
+import { getItemTraits } from '@/services/outbox/handlers';
 import { openOutbox } from '@/services/outbox/outbox';
 import { getCurrentUserQuery } from '@/services/queries/accounts';
 import { subscribeToChatEvents } from '@/services/realtime/chatEvents';
@@ -93,6 +94,8 @@ export async function openUserServices(
       onItemReady: (kind) => void (kind.startsWith('chat.') ? sync.push() : sync.run()),
     }),
   ]);
+  const { items } = outbox.store.getState();
+  await drafts.removeSaved(items.flatMap((item) => getItemTraits(item).createdIds));
   const context = {
     userId,
     directories,
