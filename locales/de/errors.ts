@@ -16,6 +16,7 @@ export default {
   validation_failed: 'Der Server hat diese Angaben nicht angenommen',
   payload_too_large: 'Zu groß zum Senden',
   rate_limited: 'Zu viele Versuche. Warte ein paar Minuten und versuch es noch einmal.',
+  already_applied: 'Diese Änderung ist schon gespeichert',
   id_conflict: 'Dieser Eintrag gehört jemand anderem',
   service_unavailable: 'Der Server ist gerade nicht erreichbar. Versuch es gleich noch einmal.',
   internal_error: 'Der Server hat ein Problem. Versuch es gleich noch einmal.',

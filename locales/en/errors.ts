@@ -14,6 +14,7 @@ export default {
   validation_failed: 'The server did not accept these values',
   payload_too_large: 'Too large to send',
   rate_limited: 'Too many attempts. Wait a few minutes and try again.',
+  already_applied: 'This change is already saved',
   id_conflict: 'This entry belongs to someone else',
   service_unavailable: 'The server is unavailable right now. Try again shortly.',
   internal_error: 'The server has a problem. Try again shortly.',

@@ -52,19 +52,15 @@ function getOutcome({ item, isRemoved, isDiscarded }: LedgerRecord): string {
   return item.state === 'refused' || item.state === 'notice' ? item.state : 'blocked';
 }
 
-function* findItemViolations(
-  { ledger, phones }: Company,
-  server: ServerRecords,
-): Generator<string> {
+function* findItemViolations({ ledger }: Company, server: ServerRecords): Generator<string> {
   for (const record of ledger.records.values()) {
     const { item } = record;
     if (getOutcome(record) === 'confirmed' && !isStored(item, server)) {
       yield `Lost: the outbox removed an item that the server lacks: ${JSON.stringify(item)}`;
     }
-    // The user would enter these values again. A user who has lost the order cannot.
+    // The user would enter these values again.
     const hasFailed = item.state === 'refused' || item.state === 'notice';
-    const hasLostOrder = phones.some(({ link }) => link.unassignedEditIds.has(item.id));
-    if (hasFailed && !hasLostOrder && server.mutations.has(item.id)) {
+    if (hasFailed && server.mutations.has(item.id)) {
       yield `Applied, but shown as failed: ${JSON.stringify(item)}`;
     }
   }

@@ -47,9 +47,6 @@ async function sendToServer(link: Link, config: RequestConfig): Promise<AxiosRes
   if (isRefresh || config.url === '/auth/login') link.isAccessTokenExpired = false;
   const isInactive = response.status === 403 && JSON.parse(response.data).code === 'inactive';
   if (isInactive || (isRefresh && response.status === 401)) link.hasServerEndedSession = true;
-  if (response.status === 404 && config.method === 'patch' && config.url?.startsWith('/orders/')) {
-    link.unassignedEditIds.add(JSON.parse(config.data).mutationId);
-  }
   return response;
 }
 

@@ -27,8 +27,6 @@ export class Link {
   isAccessTokenExpired = false;
   /** True once the server itself has answered in a way that must sign the user out. */
   hasServerEndedSession = false;
-  /** The order edits that the server answered with 404, because their author was unassigned. */
-  readonly unassignedEditIds = new Set<string>();
   /** Ends the running app's socket. A refusal is what the server does when a token expires. */
   closeSocket: (cause: 'drop' | 'refusal') => void = () => undefined;
   private readonly runningRequests = new Set<Promise<unknown>>();

@@ -19,6 +19,7 @@ class ErrorCode(StrEnum):
     NOT_FOUND = auto()
     METHOD_NOT_ALLOWED = auto()
     ID_CONFLICT = auto()
+    ALREADY_APPLIED = auto()
     STALE_REV = auto()
     INVALID_STATUS_TRANSITION = auto()
     PROGRESS_IS_COMPUTED = auto()
@@ -53,6 +54,7 @@ HTTP_STATUS_BY_CODE = {
     ErrorCode.NOT_FOUND: 404,
     ErrorCode.METHOD_NOT_ALLOWED: 405,
     ErrorCode.ID_CONFLICT: 409,
+    ErrorCode.ALREADY_APPLIED: 409,
     ErrorCode.STALE_REV: 409,
     ErrorCode.INVALID_STATUS_TRANSITION: 409,
     ErrorCode.PROGRESS_IS_COMPUTED: 409,

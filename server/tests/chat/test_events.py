@@ -111,6 +111,17 @@ async def test_removed_member_is_refused(connect_user, ben, order, event):
     assert acknowledgement["error"]["code"] == "not_found"
 
 
+async def test_replay_by_a_removed_member_is_acknowledged(connect_user, ben, order):
+    socket = await connect_user(ben)
+    body = build_message_body(order.id)
+    first_acknowledgement = await socket.send_event("message:send", body)
+    await end_assignment(ben, order)
+
+    acknowledgement = await socket.send_event("message:send", body)
+
+    assert acknowledgement == {"message": first_acknowledgement["message"]}
+
+
 async def test_deactivated_user_is_refused_on_an_open_socket(connect_user, ben, order):
     socket = await connect_user(ben)
     ben.active = False

@@ -1,11 +1,13 @@
 import asyncio
 from decimal import Decimal
+from unittest.mock import ANY
 from uuid import uuid4
 
 import pytest
 
 from tests.assertions import assert_error
 from tests.factories import create_lead, create_order, create_user, reload
+from tests.field_factories import end_assignment
 from tests.orders.requests import patch_order
 from tests.rule_cases import parametrize_cases
 from waldtakt.orders.service import start_order
@@ -116,6 +118,16 @@ async def test_replay_reports_the_rev_that_it_first_produced(client, lead, order
     replay = (await patch_order(client, lead, order, **first_edit)).json()
 
     assert (replay["title"], replay["rev"], replay["currentRev"]) == ("Second", "2", "3")
+
+
+async def test_replay_after_an_unassignment_is_reported_as_applied(client, worker, order):
+    edit = {"mutationId": str(uuid4()), "status": "in_progress"}
+    await patch_order(client, worker, order, **edit)
+    await end_assignment(worker, order)
+
+    replay = await patch_order(client, worker, order, **edit)
+
+    assert replay.json() == {"code": "already_applied", "detail": ANY}
 
 
 async def test_refused_edit_can_be_corrected_under_the_same_mutation_id(client, lead, order):

@@ -100,6 +100,16 @@ describe('order edits', () => {
 
     expect(getItems(phone)).toMatchObject([{ kind: 'order.update', state: 'notice' }]);
   });
+
+  test('an edit that was applied before the unassignment leaves no notice', async () => {
+    const phone = await createOfflinePhone();
+    phone.server.on('PATCH /orders/*', () => createErrorResponse(409, 'already_applied'));
+    await enqueueUpdate(phone, { status: 'in_progress' });
+
+    await reconnect(phone);
+
+    expect(getItems(phone)).toEqual([]);
+  });
 });
 
 describe('progress', () => {

@@ -76,6 +76,7 @@ const updateOrderHandler: OutboxHandler<'order.update'> = {
       await cacheWriteResult(context, result);
       await passRev(context, item, result.rev);
     } catch (error) {
+      if (getErrorCode(error) === 'already_applied') return;
       if (error instanceof AppError && error.code === 'stale_rev') {
         await cacheOrder(context, (error.body as Schemas['StaleRevResponse']).order);
       }

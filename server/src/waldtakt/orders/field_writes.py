@@ -117,6 +117,9 @@ async def update_order(
 ) -> schemas.OrderWriteResult:
     orders = await lock_orders(session, Order.id == order_id)
     if not orders or user.id not in orders[0].assignee_ids:
+        # A former assignee may not read the order, but must learn that a replayed edit was applied.
+        if await session.get(Mutation, (user.id, body.mutation_id)):
+            raise ApiError(ErrorCode.ALREADY_APPLIED, f"mutationId {body.mutation_id} was applied.")
         raise OrderNotFoundError(order_id)
     edit = build_edit(orders[0], body)
     mutation = await record_mutation(session, user.id, body.mutation_id)
