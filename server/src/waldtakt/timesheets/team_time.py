@@ -2,7 +2,7 @@
 
 from collections import defaultdict
 
-from sqlalchemy import bindparam, func, select, true
+from sqlalchemy import any_, bindparam, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waldtakt.accounts.models import User
@@ -37,14 +37,16 @@ TEAM_WEEK_QUERY = (
     .where(is_reviewed_member)
     .order_by(member_week.c.start)
 )
+# Given a join, it also reads the whole company's submitted entries.
+member_ids = func.array(select(User.id).where(is_reviewed_member).scalar_subquery())
 local_start = func.timezone(bindparam("time_zone"), TimeEntry.start)
 SUBMITTED_WEEKS_QUERY = (
     select(
         func.to_char(local_start, 'IYYY-"W"IW').label("week"),
         func.count(TimeEntry.user_id.distinct()).label("person_count"),
     )
-    .join_from(TimeEntry, User)
-    .where(is_reviewed_member, IS_FINISHED, TimeEntry.status == TimeEntryStatus.SUBMITTED)
+    .where(TimeEntry.user_id == any_(member_ids))
+    .where(IS_FINISHED, TimeEntry.status == TimeEntryStatus.SUBMITTED)
     .group_by("week")
     .order_by("week")
 )
