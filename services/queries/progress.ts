@@ -28,7 +28,9 @@ export async function cacheProgressEntry(
   );
 
   await cacheOrderStart(context, entry.orderId);
-  const entries = cache.queryClient.getQueryData(queryKey);
-  if (!entries) return;
+  const { data: entries, isInvalidated } = cache.queryClient.getQueryState(queryKey) ?? {};
+  // An outdated list lacks entries that the order's totals include. After a write that changed
+  // nothing on the server, such as a repeated void, no delta would correct them.
+  if (!entries || isInvalidated) return;
   await updateCachedOrder(context, entry.orderId, (order) => applyProgressTotals(order, entries));
 }

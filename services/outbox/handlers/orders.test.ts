@@ -134,6 +134,16 @@ describe('progress', () => {
     expect(getCachedOrder(phone)).toMatchObject({ status: 'in_progress', progressPct: 13 });
   });
 
+  test("an outdated timeline does not replace the order's totals", async () => {
+    const phone = await createOfflinePhone([buildOrder({ doneVolumeM3: 90 })]);
+    await phone.getUser().cache.invalidate({ queryKey: ['order', 'order-1'] });
+    await enqueueProgress(phone, 0, { volumeM3: null });
+
+    await reconnect(phone);
+
+    expect(getCachedOrder(phone).doneVolumeM3).toBe(90);
+  });
+
   test('an upload that fails at photo 7 of 10 resumes there after a restart', async () => {
     const phone = await createOfflinePhone();
     const photoIds = (await enqueueProgress(phone, 10)).map((photo) => photo.id);
