@@ -14,6 +14,10 @@ export function createServices(adapters: Adapters): Services {
   const session = createSession(adapters, () =>
     toasts.show({ message: i18n.t('sync.uploadFailed'), tone: 'error' }),
   );
+  // A toast can name the hours of the user who signs out.
+  session.store.subscribe(({ user }) => {
+    if (!user) toasts.hide();
+  });
   return { ...adapters, session, toasts };
 }
 

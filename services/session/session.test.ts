@@ -111,6 +111,15 @@ describe('signing out', () => {
     expect(await phone.adapters.files.exists(directories.cache)).toBe(false);
   });
 
+  test("hides the user's toast", async () => {
+    const { services } = await createSignedInPhone();
+    services.toasts.show({ message: '8:00 h booked', tone: 'success' });
+
+    await services.session.signOut();
+
+    expect(services.toasts.store.getState().toast).toBeNull();
+  });
+
   test('removes the tokens', async () => {
     const phone = await createSignedInPhone();
 
