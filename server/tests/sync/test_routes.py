@@ -63,6 +63,15 @@ async def test_own_daily_target_changes_me(worker, detect_changes):
     assert await detect_changes(save(worker)) == {"me"}
 
 
+async def test_reversed_deactivation_changes_colleagues(colleague, detect_changes):
+    async def deactivate_and_activate():
+        for active in (False, True):
+            colleague.active = active
+            await save(colleague)
+
+    assert "colleagues" in await detect_changes(deactivate_and_activate())
+
+
 async def test_colleagues_phone_changes_colleagues(colleague, detect_changes):
     colleague.phone = "0170 1234567"
 

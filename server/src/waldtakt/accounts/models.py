@@ -6,6 +6,7 @@ from sqlalchemy import ForeignKey, Text, UniqueConstraint
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
+from waldtakt.change_cursor import ChangeXid
 from waldtakt.database import Base
 
 
@@ -46,6 +47,8 @@ class User(Base):
     team_id: Mapped[UUID] = mapped_column(ForeignKey("teams.id"), index=True)
     daily_target_min: Mapped[int] = mapped_column(default=480)
     last_synced_at: Mapped[datetime | None]
+    # Advances with every column that the app reads; the trigger lists them.
+    change_xid: Mapped[ChangeXid]
 
 
 class LoginSession(Base):

@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Label, Select, Text, bindparam, cast, func, select
+from sqlalchemy import Label, Select, Text, bindparam, cast, func, literal_column, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waldtakt.accounts.models import Machine, Team, User
@@ -16,7 +16,9 @@ from waldtakt.orders.visibility import select_ever_assigned_order_ids
 from waldtakt.sync.schemas import SyncVersions
 from waldtakt.timesheets.models import TimeEntryChange
 
-COLLEAGUE_COLUMNS = (User.id, User.display_name, User.role, User.phone, User.team_id, User.active)
+# A phone can fetch a record between a change and its reversal. The id of the writing transaction
+# keeps the version from returning to the value that this phone has recorded.
+USER_COLUMNS = (User.id, User.change_xid)
 
 
 def build_digest(label: str, query: Select[*tuple[Any, ...]]) -> Label[str]:
@@ -30,23 +32,14 @@ def build_digest(label: str, query: Select[*tuple[Any, ...]]) -> Label[str]:
 VERSIONS_QUERY = select(
     build_digest(
         "me",
-        select(
-            *COLLEAGUE_COLUMNS,
-            User.email,
-            User.emergency_contact,
-            User.language,
-            User.daily_target_min,
-            User.personnel_number,
-            Team.name,
-            cast(bindparam("time_zone"), Text),
-        )
+        select(*USER_COLUMNS, Team.name, cast(bindparam("time_zone"), Text))
         .join(Team)
         .where(User.id == bindparam("user_id")),
     ),
     build_digest(
-        "colleagues", select_colleagues(bindparam("user_id")).with_only_columns(*COLLEAGUE_COLUMNS)
+        "colleagues", select_colleagues(bindparam("user_id")).with_only_columns(*USER_COLUMNS)
     ),
-    build_digest("machines", select(Machine)),
+    build_digest("machines", select(Machine.id, literal_column("machines.xmin"))),
     build_digest(
         "time_entries",
         select(

@@ -93,6 +93,12 @@ def upgrade() -> None:
         sa.Column("team_id", sa.Uuid(), nullable=False),
         sa.Column("daily_target_min", sa.Integer(), nullable=False),
         sa.Column("last_synced_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "change_xid",
+            sa.BigInteger(),
+            server_default=sa.text("pg_current_xact_id()::text::bigint"),
+            nullable=False,
+        ),
         sa.ForeignKeyConstraint(["team_id"], ["teams.id"], name=op.f("fk_users_team_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint(
@@ -299,6 +305,11 @@ def upgrade() -> None:
             f"CREATE TRIGGER set_change_xid BEFORE UPDATE ON {table} "
             "FOR EACH ROW EXECUTE FUNCTION set_change_xid()"
         )
+    op.execute(
+        "CREATE TRIGGER set_change_xid BEFORE UPDATE OF personnel_number, email, display_name, "
+        "role, phone, emergency_contact, language, active, team_id, daily_target_min ON users "
+        "FOR EACH ROW EXECUTE FUNCTION set_change_xid()"
+    )
     op.execute(RECORD_TIME_ENTRY_CHANGE)
     op.execute(
         "CREATE TRIGGER record_change AFTER INSERT OR UPDATE ON time_entries "
